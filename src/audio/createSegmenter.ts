@@ -1,0 +1,119 @@
+import type { PcmBuffer } from './AudioInput';
+import { getDurationMs, measureRmsDbfs } from './pcm';
+
+const PAUSE_MS = 500;
+const MAX_SEGMENT_MS = 8_000;
+/** A shorter sound is a click, such as the tap on the microphone button. */
+const MIN_SPEECH_MS = 150;
+/** Audio kept before speech: the noise estimate needs this long to settle. */
+const MAX_LEAD_IN_MS = 1_000;
+
+/** The noise level is the lowest decile of about five seconds of buffers. */
+const NOISE_WINDOW_LENGTH = 50;
+const NOISE_QUANTILE = 0.1;
+const SPEECH_MARGIN_DB = 6;
+const MIN_THRESHOLD_DBFS = -60;
+/** Anything louder is sent: losing speech is worse than sending noise. */
+const MAX_THRESHOLD_DBFS = -24;
+
+interface Frame extends PcmBuffer {
+  rmsDbfs: number;
+}
+
+export interface Segmenter {
+  addBuffer(buffer: PcmBuffer): void;
+  /** Returns the open segment, unless it holds no speech. */
+  getOpenSegment(): PcmBuffer | undefined;
+  closeOpenSegment(): void;
+}
+
+function sumDurationsMs(frames: readonly Frame[]): number {
+  return frames.reduce((sum, frame) => sum + getDurationMs(frame), 0);
+}
+
+function estimateSpeechThreshold(recentDbfs: readonly number[]): number {
+  const ascending = [...recentDbfs].sort((left, right) => left - right);
+  const noiseDbfs = ascending[Math.floor(ascending.length * NOISE_QUANTILE)];
+  const threshold = (noiseDbfs ?? -Infinity) + SPEECH_MARGIN_DB;
+  return Math.min(Math.max(threshold, MIN_THRESHOLD_DBFS), MAX_THRESHOLD_DBFS);
+}
+
+/** Searches the second half only, so that a cut leaves no tiny segment. */
+function findQuietestIndex(frames: readonly Frame[]): number {
+  const levels = frames.map(frame => frame.rmsDbfs);
+  const secondHalf = levels.slice(Math.floor(levels.length / 2));
+  return levels.lastIndexOf(Math.min(...secondHalf));
+}
+
+function concatenateFrames(frames: readonly Frame[]): Int16Array {
+  const length = frames.reduce((sum, frame) => sum + frame.samples.length, 0);
+  const samples = new Int16Array(length);
+  let offset = 0;
+  for (const frame of frames) {
+    samples.set(frame.samples, offset);
+    offset += frame.samples.length;
+  }
+  return samples;
+}
+
+/**
+ * Cuts a stream of buffers into segments at pauses, or at the quietest point
+ * after `MAX_SEGMENT_MS`. Audio without speech is dropped.
+ */
+export function createSegmenter(
+  onSegmentClosed: (segment: PcmBuffer) => void,
+): Segmenter {
+  const openFrames: Frame[] = [];
+  let recentDbfs: number[] = [];
+  let thresholdDbfs = MIN_THRESHOLD_DBFS;
+  let sampleRate = 0;
+  // Stays set when rising noise lifts the threshold above speech already heard.
+  let hasSpeech = false;
+
+  const isSpeech = (frame: Frame): boolean => frame.rmsDbfs > thresholdDbfs;
+  const detectSpeech = (): boolean =>
+    sumDurationsMs(openFrames.filter(isSpeech)) >= MIN_SPEECH_MS;
+
+  function getTrailingPauseMs(): number {
+    const lastSpeechIndex = openFrames.map(isSpeech).lastIndexOf(true);
+    return sumDurationsMs(openFrames.slice(lastSpeechIndex + 1));
+  }
+
+  function closeSegment(frameCount: number): void {
+    const frames = openFrames.splice(0, frameCount);
+    if (hasSpeech) {
+      onSegmentClosed({ samples: concatenateFrames(frames), sampleRate });
+    }
+    hasSpeech = detectSpeech();
+  }
+
+  function addBuffer(buffer: PcmBuffer): void {
+    // The rate changes with the audio route, and a WAV file has only one.
+    if (buffer.sampleRate !== sampleRate) closeSegment(openFrames.length);
+    sampleRate = buffer.sampleRate;
+
+    const rmsDbfs = measureRmsDbfs(buffer);
+    openFrames.push({ ...buffer, rmsDbfs });
+    recentDbfs = [...recentDbfs, rmsDbfs].slice(-NOISE_WINDOW_LENGTH);
+    thresholdDbfs = estimateSpeechThreshold(recentDbfs);
+    hasSpeech ||= detectSpeech();
+
+    const durationMs = sumDurationsMs(openFrames);
+    if (!hasSpeech) {
+      if (durationMs > MAX_LEAD_IN_MS) openFrames.shift();
+    } else if (getTrailingPauseMs() >= PAUSE_MS) {
+      closeSegment(openFrames.length);
+    } else if (durationMs >= MAX_SEGMENT_MS) {
+      closeSegment(findQuietestIndex(openFrames) + 1);
+    }
+  }
+
+  return {
+    addBuffer,
+    getOpenSegment: () =>
+      hasSpeech
+        ? { samples: concatenateFrames(openFrames), sampleRate }
+        : undefined,
+    closeOpenSegment: () => closeSegment(openFrames.length),
+  };
+}
