@@ -7,33 +7,59 @@ const ZERO_CODE_POINTS = [
 /** Digits, with the separators that locales put inside a number or a time. */
 export const NUMBER_PATTERN = /\p{Nd}+(?:[.,:'’٫٬\u00a0\u202f]\p{Nd}+)*/gu;
 
-/** Returns the ASCII digits of `number`: `١٬٢٠٠` and `1,200` both give `1200`. */
-export function extractDigits(number: string): string {
-  return Array.from(number, character => {
-    const codePoint = character.charCodeAt(0);
-    const zero = ZERO_CODE_POINTS.find(
-      candidate => codePoint >= candidate && codePoint <= candidate + 9,
-    );
-    return zero === undefined ? '' : codePoint - zero;
-  }).join('');
+/** A number whose thousands are separated by ordinary spaces: `1 200,50`. */
+const SPACED_NUMBER_PATTERN =
+  /(?<!\p{Nd})\p{Nd}{1,3}(?: \p{Nd}{3}(?!\p{Nd}))+(?:[.,]\p{Nd}+)?/gu;
+
+/** The French way to write a time: `10 h 30` or `10h30`. */
+const HOUR_SEPARATOR_PATTERN = /(?<=\d)\s?h\s?(?=\d\d(?!\d))/g;
+
+function convertToAsciiDigit(digit: string): string {
+  const codePoint = digit.charCodeAt(0);
+  const zero = ZERO_CODE_POINTS.find(
+    candidate => codePoint >= candidate && codePoint <= candidate + 9,
+  );
+  return zero === undefined ? digit : String(codePoint - zero);
 }
 
-/** Lists the numbers of `sourceText` whose digits `resultText` does not hold. */
+/**
+ * Removes the differences between locales: `١٬٢٠٠٫٥` and `1.200,5` both give
+ * `1200.5`. A decimal mark is kept, so `1.5` and `15` stay different.
+ */
+function normalizeNumber(number: string): string {
+  return number
+    .replace(/\p{Nd}/gu, convertToAsciiDigit)
+    .replace(/(?<!^0)\D(?=(?:\d\d\D)*\d{3}(?!\d))/g, '')
+    .replace(/\D/g, '.')
+    .replace(/^0(?=\d\.)/, '');
+}
+
+function listNumbers(text: string): string[] {
+  return text.match(NUMBER_PATTERN) ?? [];
+}
+
+/** Lists the numbers of `sourceText` that `resultText` holds in no locale's form. */
 export function findMissingNumbers(
   sourceText: string,
   resultText: string,
 ): string[] {
-  const withoutGroupSpaces = resultText.replace(
-    /(\p{Nd}) (?=\p{Nd}{3}(?!\p{Nd}))/gu,
-    '$1',
+  const resultNumbers = new Set(
+    [
+      ...listNumbers(resultText),
+      ...listNumbers(resultText.replace(HOUR_SEPARATOR_PATTERN, ':')),
+      ...(resultText.match(SPACED_NUMBER_PATTERN) ?? []),
+    ].map(normalizeNumber),
   );
-  const resultDigits = new Set(
-    [resultText, withoutGroupSpaces]
-      .flatMap(text => text.match(NUMBER_PATTERN) ?? [])
-      .map(extractDigits),
-  );
-  const sourceNumbers = new Set(sourceText.match(NUMBER_PATTERN));
-  return [...sourceNumbers].filter(
-    number => !resultDigits.has(extractDigits(number)),
+  const isInResult = (number: string): boolean =>
+    resultNumbers.has(normalizeNumber(number));
+
+  // `5 100` is one number if the result has it, and otherwise two.
+  const remainingText = sourceText
+    .replace(HOUR_SEPARATOR_PATTERN, ':')
+    .replace(SPACED_NUMBER_PATTERN, number =>
+      isInResult(number) ? '' : number,
+    );
+  return [...new Set(listNumbers(remainingText))].filter(
+    number => !isInResult(number),
   );
 }

@@ -1,20 +1,36 @@
 import type { ServerConfig } from '../config';
-import { ServiceError } from '../ServiceError';
 import type { TranslationService } from '../services';
+import { createApertiumEngine } from './apertium/createApertiumEngine';
+import { createBergamotEngine } from './bergamot/createBergamotEngine';
+import { createWorkerDetector } from './detection/createWorkerDetector';
+import { createLlmEngine } from './llm/createLlmEngine';
+import { PhraseTable } from './phrases/PhraseTable';
+import { readPhraseTexts } from './phrases/readPhraseTexts';
+import { findRoute } from './routing';
+import { Translator } from './Translator';
+
+/** The app's first pair and its swap, which should not wait for a pipeline. */
+const DEFAULT_PAIRS = [
+  { source: 'en', target: 'es' },
+  { source: 'es', target: 'en' },
+];
 
 export async function createTranslationService(
-  _config: ServerConfig,
+  config: ServerConfig,
 ): Promise<TranslationService> {
-  const rejectRequest = async (): Promise<never> => {
-    throw new ServiceError(
-      'engine_unavailable',
-      'no translation engine is installed',
-    );
-  };
-  return {
-    engineStatuses: [],
-    languages: [],
-    translate: rejectRequest,
-    close: async () => {},
-  };
+  const detector = createWorkerDetector();
+  const neuralEngines = [
+    await createBergamotEngine(config),
+    createLlmEngine(config),
+  ];
+  const apertium = createApertiumEngine({
+    residentPairs: DEFAULT_PAIRS.filter(
+      pair => !findRoute(neuralEngines, pair),
+    ),
+  });
+  return new Translator({
+    phraseTable: new PhraseTable(await readPhraseTexts()),
+    engines: [...neuralEngines, apertium],
+    detector,
+  });
 }

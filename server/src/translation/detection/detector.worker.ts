@@ -1,0 +1,3 @@
+import { loadDetector } from './loadDetector';
+
+export default await loadDetector();
