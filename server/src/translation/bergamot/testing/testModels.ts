@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createShortlist, quantizeModel } from './quantizedModel';
 
 /** The test model is a float32 Marian model that gives this for any sentence. */
 export const TEST_MODEL_OUTPUT = 'buenos días';
@@ -11,6 +12,15 @@ export const TEST_MODEL_BYTES = await readFile(
 export const TEST_VOCABULARY_BYTES = await readFile(
   new URL('marian-constant.spm', import.meta.url),
 );
+
+const TEST_VOCABULARY_SIZE = 256;
+
+/** The test model in the form in which Mozilla releases its models. */
+export const QUANTIZED_MODEL_FILES = {
+  'model.intgemm.alphas.bin': quantizeModel(TEST_MODEL_BYTES),
+  'lex.s2t.bin': createShortlist(TEST_VOCABULARY_SIZE),
+  'vocab.spm': TEST_VOCABULARY_BYTES,
+};
 
 export interface ModelsDirectory {
   path: string;
