@@ -43,7 +43,7 @@ export class BergamotPool {
     if (!translations) {
       throw createModelError(
         model,
-        'cannot be loaded or run: delete its directory and download it again',
+        'cannot be loaded: its files are missing, corrupt or incompatible',
       );
     }
     for (const [sentenceIndex, sentence] of sentences.entries()) {

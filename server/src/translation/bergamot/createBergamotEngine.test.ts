@@ -14,6 +14,7 @@ import { createBergamotEngine } from './createBergamotEngine';
 import {
   createModelsDirectory,
   type ModelsDirectory,
+  QUANTIZED_MODEL_FILES,
   TEST_MODEL_BYTES,
   TEST_MODEL_OUTPUT as OUTPUT,
   TEST_VOCABULARY_BYTES,
@@ -100,6 +101,19 @@ describe('translation', () => {
     expect(await translateLines(['Ask Dr. Lee now.'], 'en', 'es')).toEqual([
       OUTPUT,
     ]);
+  });
+
+  it('copies a sentence that has no letters', async () => {
+    const { translateLines } = await startEngine(['en-es']);
+    expect(await translateLines(['We arrived! 🎉'], 'en', 'es')).toEqual([
+      `${OUTPUT} 🎉`,
+    ]);
+  });
+
+  it('loads an int8 model with a shortlist', async () => {
+    await models.addModel('en-es', QUANTIZED_MODEL_FILES);
+    const { translateLines } = await startEngine([]);
+    expect(await translateLines(['Hello'], 'en', 'es')).toEqual([OUTPUT]);
   });
 
   it('loads a model with a vocabulary for each language', async () => {

@@ -3,7 +3,11 @@ import { ServiceError } from '../../ServiceError';
 import type { EngineStatus } from '../../services';
 import type { LanguagePair, TranslationEngine } from '../TranslationEngine';
 import { BergamotPool } from './BergamotPool';
-import { assembleLines, groupIntoChunks } from './chunking/chunks';
+import {
+  assembleLines,
+  groupIntoChunks,
+  listTranslatableSegments,
+} from './chunking/chunks';
 import { ChunkScheduler } from './chunking/ChunkScheduler';
 import { splitIntoSentences, splitLongSentence } from './chunking/sentences';
 import {
@@ -83,7 +87,7 @@ export async function createBergamotEngine(
         ),
       );
       const translations = await scheduler.mapChunks(
-        groupIntoChunks(sentencesByLine.flat(), {
+        groupIntoChunks(listTranslatableSegments(sentencesByLine), {
           maxLength: MAX_CHUNK_LENGTH,
         }),
         (chunk, chunkSignal) => translateChunk(chunk, route, chunkSignal),

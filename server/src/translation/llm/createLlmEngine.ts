@@ -1,6 +1,10 @@
 import type { ServerConfig } from '../../config';
 import { ServiceError } from '../../ServiceError';
-import { assembleLines, groupIntoChunks } from '../bergamot/chunking/chunks';
+import {
+  assembleLines,
+  groupIntoChunks,
+  listTranslatableSegments,
+} from '../bergamot/chunking/chunks';
 import { ChunkScheduler } from '../bergamot/chunking/ChunkScheduler';
 import {
   joinSentences,
@@ -55,7 +59,7 @@ export function createLlmEngine({ llm }: ServerConfig): TranslationEngine {
         splitIntoPassages(line, pair.source),
       );
       const translations = await scheduler.mapChunks(
-        groupIntoChunks(passagesByLine.flat(), CHUNK_LIMITS),
+        groupIntoChunks(listTranslatableSegments(passagesByLine), CHUNK_LIMITS),
         (chunk, chunkSignal) =>
           translateChunk(chunk, { config: llm, pair, signal: chunkSignal }),
         signal,
