@@ -1,13 +1,96 @@
+import {
+  AUTO_DETECT,
+  type OcrResponse,
+  REQUEST_TIMEOUT_MS,
+} from '@tolka/contract';
+import { BoundedQueue } from '../runtime/BoundedQueue';
 import { ServiceError } from '../ServiceError';
-import type { OcrService } from '../services';
+import type { EngineStatus, OcrService } from '../services';
+import { OcrWorker } from './OcrWorker';
+import { listInstalledModels } from './recognition/tesseract';
+import {
+  listMissingPackages,
+  selectModels,
+} from './recognition/tesseractModels';
+import type { OcrJob } from './workerProtocol';
+
+const MAX_WAITING_COUNT = 6;
+/** A job that starts later might not finish in time, so it is refused as busy. */
+const MAX_WAIT_MS = REQUEST_TIMEOUT_MS / 2;
+
+function describeEngine(installedNames: readonly string[]): EngineStatus {
+  const scripts = selectModels(AUTO_DETECT, installedNames).map(
+    model => model.script,
+  );
+  const packages = listMissingPackages(installedNames).join(' ');
+  if (scripts.length === 0) {
+    return {
+      name: 'tesseract',
+      isAvailable: false,
+      detail: `install tesseract-ocr ${packages}`,
+    };
+  }
+  const advice = packages ? `; for full coverage install ${packages}` : '';
+  return {
+    name: 'tesseract',
+    isAvailable: true,
+    detail: `scripts ${scripts.join(' ')}${advice}`,
+  };
+}
 
 export async function createOcrService(): Promise<OcrService> {
-  const rejectRequest = async (): Promise<never> => {
-    throw new ServiceError('engine_unavailable', 'no ocr engine is installed');
-  };
+  const installedNames = await listInstalledModels();
+  const status = describeEngine(installedNames);
+  // One job already uses several cores, and a second worker would double the memory.
+  const queue = new BoundedQueue({
+    name: 'OCR',
+    concurrency: 1,
+    maxWaitingCount: MAX_WAITING_COUNT,
+  });
+  let worker: OcrWorker | undefined;
+  let isClosed = false;
+
+  function getWorker(): OcrWorker {
+    if (isClosed)
+      throw new ServiceError('engine_unavailable', 'OCR service is closed');
+    if (!worker || worker.isStopped) worker = new OcrWorker();
+    return worker;
+  }
+
+  function enqueueJob(job: OcrJob, signal: AbortSignal): Promise<OcrResponse> {
+    const waitController = new AbortController();
+    const waitTimer = setTimeout(() => {
+      const message = `OCR job waited longer than MAX_WAIT_MS (${MAX_WAIT_MS})`;
+      waitController.abort(new ServiceError('rate_limited', message));
+    }, MAX_WAIT_MS);
+    const runJob = (): Promise<OcrResponse> => {
+      clearTimeout(waitTimer);
+      return getWorker().runJob(job, signal);
+    };
+    return queue
+      .run(runJob, AbortSignal.any([signal, waitController.signal]))
+      .finally(() => clearTimeout(waitTimer));
+  }
+
   return {
-    engineStatuses: [],
-    recognizeText: rejectRequest,
-    close: async () => {},
+    engineStatuses: [status],
+    async recognizeText(image, language, signal) {
+      if (!status.isAvailable) {
+        throw new ServiceError(
+          'engine_unavailable',
+          `OCR is not available: ${status.detail}`,
+        );
+      }
+      const models = selectModels(language, installedNames);
+      if (models.length === 0) {
+        const message = `no Tesseract model is installed for ${language} or its script`;
+        throw new ServiceError('unsupported_language', message, language);
+      }
+      return enqueueJob({ image, models }, signal);
+    },
+    async close() {
+      isClosed = true;
+      await worker?.stop();
+    },
   };
 }

@@ -1,0 +1,125 @@
+import { mergeBoxes } from '../geometry';
+import {
+  areParallel,
+  getHorizontalOverlap,
+  getPairBounds,
+  getVerticalOverlap,
+  type TextBox,
+} from './TextBox';
+
+/** Distances are in line heights. */
+const MAX_LINE_GAP = 0.8;
+const MAX_HEIGHT_RATIO = 1.5;
+/** Lines of running text are longer than menu items and the lines of a sign. */
+const MIN_PROSE_WIDTH = 12;
+const MAX_SIGN_ROW_COUNT = 4;
+
+const SENTENCE_END = /\p{Sentence_Terminal}["'”’»)」]?$/u;
+const UNFINISHED_END =
+  /(?:[,，、،&]|\p{Letter}-|\b(?:the|of|to|and|or|for|with))$/iu;
+const PRICE_END =
+  /(?:^|\P{Letter})\p{Nd}[\p{Nd}.,:-]*\s?(?:\p{Sc}|[円元원]|zł|kr|Kč)?$|\p{Nd}\s?[円元원]$/u;
+const LIST_ITEM_START = /^(?:[•·▪*–-]\s|\p{Nd}{1,2}[.)]\s)/u;
+const LOWERCASE_START = /^\p{Lowercase_Letter}/u;
+const UNSPACED_CHARACTER =
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Thai}\p{scx=Lao}\p{scx=Khmer}\p{scx=Myanmar}，：；]/u;
+
+const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
+
+function isDirectlyBelow(upper: TextBox, lower: TextBox): boolean {
+  const [upperBounds, lowerBounds] = getPairBounds(upper.box, lower.box);
+  const minHeight = Math.min(upper.box.height, lower.box.height);
+  const maxHeight = Math.max(upper.box.height, lower.box.height);
+  return (
+    areParallel(upper.box, lower.box) &&
+    maxHeight <= MAX_HEIGHT_RATIO * minHeight &&
+    lowerBounds.bottom > upperBounds.bottom &&
+    getHorizontalOverlap(upperBounds, lowerBounds) > 0 &&
+    -getVerticalOverlap(upperBounds, lowerBounds) <= MAX_LINE_GAP * maxHeight
+  );
+}
+
+/** Splits `rows` before each row that does not continue the one before it. */
+function groupConsecutive(
+  rows: readonly TextBox[],
+  isContinuation: (
+    previous: TextBox,
+    row: TextBox,
+    rowIndex: number,
+  ) => boolean,
+): TextBox[][] {
+  const groups: TextBox[][] = [];
+  for (const [rowIndex, row] of rows.entries()) {
+    const previous = rows[rowIndex - 1];
+    if (!previous || !isContinuation(previous, row, rowIndex)) groups.push([]);
+    groups.at(-1)?.push(row);
+  }
+  return groups;
+}
+
+/** Tells whether the first word of `next` would not have fitted after `row`. */
+function isFull(row: TextBox, next: TextBox, columnWidth: number): boolean {
+  const [firstWord] = wordSegmenter.segment(next.text);
+  const characterWidth = next.box.width / next.text.length;
+  // One character for the space, and two for an indent or narrow letters.
+  const requiredWidth = ((firstWord?.segment.length ?? 0) + 3) * characterWidth;
+  return row.box.width + requiredWidth > columnWidth;
+}
+
+/** Splits a stack of adjacent rows into sentences, paragraphs and list items. */
+function splitStack(rows: readonly TextBox[]): TextBox[][] {
+  const columnWidth = Math.max(...rows.map(row => row.box.width));
+  const fullRows = rows.filter((row, index) => {
+    const next = rows[index + 1];
+    return next && isFull(row, next, columnWidth);
+  });
+  const isProse =
+    rows.some(row =>
+      /\p{Terminal_Punctuation}(?!\p{Nd})|\p{Script=Thai}{20}/u.test(row.text),
+    ) &&
+    rows.filter(row => PRICE_END.test(row.text)).length < rows.length / 3 &&
+    fullRows.filter(({ box }) => box.width >= MIN_PROSE_WIDTH * box.height)
+      .length >= Math.max(2, rows.length / 2);
+  const isLowercaseList = rows.every(row => LOWERCASE_START.test(row.text));
+
+  return groupConsecutive(rows, (previous, row, rowIndex) => {
+    if (LIST_ITEM_START.test(row.text)) return false;
+    if (isProse && fullRows.includes(previous)) return true;
+    if (
+      PRICE_END.test(previous.text) ||
+      SENTENCE_END.test(previous.text) ||
+      /[:：]$/.test(previous.text)
+    )
+      return false;
+    if (UNFINISHED_END.test(previous.text)) return true;
+    if (LOWERCASE_START.test(row.text) && !isLowercaseList) return true;
+    // Letter case does not help: look for the end of a sentence that starts above.
+    const nextRows = rows.slice(rowIndex, rowIndex + MAX_SIGN_ROW_COUNT - 1);
+    return (
+      fullRows.includes(previous) &&
+      nextRows.some(({ text }) => SENTENCE_END.test(text))
+    );
+  });
+}
+
+function joinTexts(text: string, nextText: string): string {
+  if (/\p{Letter}-$/u.test(text)) {
+    return (
+      (LOWERCASE_START.test(nextText) ? text.slice(0, -1) : text) + nextText
+    );
+  }
+  const isUnspaced =
+    UNSPACED_CHARACTER.test(text.slice(-1)) &&
+    UNSPACED_CHARACTER.test(nextText.charAt(0));
+  return isUnspaced ? text + nextText : `${text} ${nextText}`;
+}
+
+/** Joins wrapped text into one item. `rows` must be in reading order. */
+export function joinParagraphs(rows: readonly TextBox[]): TextBox[] {
+  return groupConsecutive(rows, isDirectlyBelow)
+    .flatMap(splitStack)
+    .map(paragraph => ({
+      text: paragraph.map(row => row.text).reduce(joinTexts),
+      box: mergeBoxes(paragraph.map(row => row.box)),
+    }));
+}

@@ -1,0 +1,6 @@
+/** What an engine read in one line. */
+export interface Reading {
+  text: string;
+  /** From 0 to 1. */
+  confidence: number;
+}

@@ -1,0 +1,14 @@
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** Returns the first item with the highest score. */
+export function maxBy<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item | undefined {
+  return items.toSorted((left, right) => getScore(right) - getScore(left))[0];
+}
