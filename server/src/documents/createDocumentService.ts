@@ -1,18 +1,60 @@
+import { fileTypeFromBuffer } from 'file-type';
+import { isProgramInstalled } from '../runtime/programs';
 import { ServiceError } from '../ServiceError';
-import type { OcrService, DocumentService } from '../services';
+import type { DocumentService, OcrService } from '../services';
+import { formatParagraphs } from './formatParagraphs';
+import { ParserRunner } from './ParserRunner';
+import { POPPLER_PROGRAMS } from './pdf/poppler';
+import { readPdf } from './pdf/readPdf';
+import { runReaderWorker } from './readers/readerProtocol';
+
+/** file-type inflates ZIP entries on the event loop, so it gets only a sample. */
+const TYPE_SAMPLE_BYTES = 4_100;
 
 export async function createDocumentService(
-  _ocr: OcrService,
+  ocr: OcrService,
+  runner = new ParserRunner(),
 ): Promise<DocumentService> {
-  const rejectRequest = async (): Promise<never> => {
-    throw new ServiceError(
-      'engine_unavailable',
-      'no documents engine is installed',
-    );
-  };
+  const isPopplerInstalled = POPPLER_PROGRAMS.every(isProgramInstalled);
+
+  async function readParagraphs(
+    file: Buffer,
+    signal: AbortSignal,
+  ): Promise<string[]> {
+    const runParser = runner.bindFile(file, signal);
+    const type = await fileTypeFromBuffer(file.subarray(0, TYPE_SAMPLE_BYTES));
+    switch (type?.ext) {
+      case 'pdf':
+        if (!isPopplerInstalled) {
+          const message = 'poppler-utils is not installed';
+          throw new ServiceError('engine_unavailable', message);
+        }
+        return readPdf(file, { runParser, ocr, signal });
+      // A DOCX counts as a plain ZIP if its content types lie past the sample.
+      case 'docx':
+      case 'zip':
+        return runReaderWorker('docx', runParser);
+      case 'cfb':
+        return runReaderWorker('doc', runParser);
+      // Short signatures also match prose ("BMW" is a bitmap to file-type), so
+      // the text reader decides whether any other content is binary.
+      default:
+        return runReaderWorker('txt', runParser);
+    }
+  }
+
   return {
-    engineStatuses: [],
-    extractText: rejectRequest,
-    close: async () => {},
+    engineStatuses: [
+      {
+        name: 'poppler',
+        isAvailable: isPopplerInstalled,
+        detail: isPopplerInstalled
+          ? 'PDF documents'
+          : 'install poppler-utils and poppler-data to read PDF documents',
+      },
+    ],
+    extractText: async (file, signal) =>
+      formatParagraphs(await readParagraphs(file, signal)).join('\n'),
+    close: async () => runner.close(),
   };
 }

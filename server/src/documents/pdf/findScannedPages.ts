@@ -1,0 +1,61 @@
+import { MAX_IMAGE_PIXELS, MAX_SCANNED_PAGE_COUNT } from '@tolka/contract';
+import { ServiceError } from '../../ServiceError';
+import type { RunParser } from '../ParserRunner';
+import { countCharacters, type PageLayout } from './parseLayout';
+import { listImages, type PdfImage } from './poppler';
+
+/** Scanner apps stamp their name or a page number on a scan as real text. */
+const MAX_STAMP_LENGTH = 60;
+/** The share of a stamped page that images must cover for it to be a scan. */
+const MIN_SCAN_COVERAGE = 0.5;
+
+function isScanned(page: PageLayout, images: readonly PdfImage[]): boolean {
+  const imageArea = images
+    .filter(image => image.pageNumber === page.pageNumber)
+    .reduce((sum, image) => sum + image.area, 0);
+  const minCoverage = page.lines.length > 0 ? MIN_SCAN_COVERAGE : 0;
+  return imageArea > minCoverage * page.area;
+}
+
+/**
+ * Saves a short PDF the start of `pdfimages`. The dictionary of an image object
+ * is never compressed; an inline image has none, so a PDF without text passes.
+ */
+function mayContainImages(file: Buffer, pages: readonly PageLayout[]): boolean {
+  return (
+    pages.every(page => page.lines.length === 0) ||
+    /\/Subtype\s*\/Image/.test(file.toString('latin1'))
+  );
+}
+
+/** Returns the numbers of the pages whose text has to be read by OCR. */
+export async function findScannedPages(
+  file: Buffer,
+  pages: readonly PageLayout[],
+  runParser: RunParser,
+): Promise<number[]> {
+  const sparsePages = pages.filter(
+    page => countCharacters(page) <= MAX_STAMP_LENGTH,
+  );
+  if (sparsePages.length === 0 || !mayContainImages(file, pages)) return [];
+
+  const images = await listImages(runParser);
+  const pageNumbers = sparsePages
+    .filter(page => isScanned(page, images))
+    .map(page => page.pageNumber);
+  if (pageNumbers.length > MAX_SCANNED_PAGE_COUNT) {
+    // Among more pages of text, these are illustrations.
+    if (pageNumbers.length < pages.length - sparsePages.length) return [];
+    throw new ServiceError(
+      'scan_too_long',
+      `${pageNumbers.length} scanned pages exceed MAX_SCANNED_PAGE_COUNT (${MAX_SCANNED_PAGE_COUNT})`,
+    );
+  }
+  const isOversized = ({ pageNumber, pixelCount }: PdfImage): boolean =>
+    pageNumbers.includes(pageNumber) && pixelCount > MAX_IMAGE_PIXELS;
+  if (images.some(isOversized)) {
+    const message = `scanned image exceeds MAX_IMAGE_PIXELS (${MAX_IMAGE_PIXELS})`;
+    throw new ServiceError('payload_too_large', message);
+  }
+  return pageNumbers;
+}

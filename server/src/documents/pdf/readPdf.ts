@@ -1,0 +1,55 @@
+import { AUTO_DETECT, MAX_DOCUMENT_TEXT_LENGTH } from '@tolka/contract';
+import type { OcrService } from '../../services';
+import { createTextTooLongError } from '../formatParagraphs';
+import type { RunParser } from '../ParserRunner';
+import { findScannedPages } from './findScannedPages';
+import { groupParagraphs } from './groupParagraphs';
+import { joinLines } from './joinLines';
+import { countCharacters, type PageLayout, parseLayout } from './parseLayout';
+import { readLayout, renderPage } from './poppler';
+import { listTextLines } from './textLines';
+
+export interface PdfContext {
+  runParser: RunParser;
+  ocr: OcrService;
+  signal: AbortSignal;
+}
+
+function readTextPages(pages: readonly PageLayout[]): string[] {
+  return joinLines(groupParagraphs(pages.map(listTextLines)));
+}
+
+async function readScannedPage(
+  pageNumber: number,
+  { runParser, ocr, signal }: PdfContext,
+): Promise<string[]> {
+  const image = await renderPage(runParser, pageNumber);
+  const { text } = await ocr.recognizeText(image, AUTO_DETECT, signal);
+  return text.split('\n');
+}
+
+export async function readPdf(
+  file: Buffer,
+  context: PdfContext,
+): Promise<string[]> {
+  const pages = parseLayout(await readLayout(context.runParser));
+  const characterCount = pages.reduce(
+    (sum, page) => sum + countCharacters(page),
+    0,
+  );
+  if (characterCount > MAX_DOCUMENT_TEXT_LENGTH) throw createTextTooLongError();
+
+  const scannedPages = await findScannedPages(file, pages, context.runParser);
+  // Scanned pages, and the runs of text pages between them, in page order.
+  const sections: (string[] | Promise<string[]>)[] = [];
+  let pageIndex = 0;
+  for (const pageNumber of scannedPages) {
+    sections.push(
+      readTextPages(pages.slice(pageIndex, pageNumber - 1)),
+      readScannedPage(pageNumber, context),
+    );
+    pageIndex = pageNumber;
+  }
+  sections.push(readTextPages(pages.slice(pageIndex)));
+  return (await Promise.all(sections)).flat();
+}

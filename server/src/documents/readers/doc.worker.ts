@@ -1,0 +1,4 @@
+import { readDoc } from './readDoc';
+import { serveReader } from './readerProtocol';
+
+await serveReader(readDoc);

@@ -1,0 +1,4 @@
+import { readDocx } from './readDocx';
+import { serveReader } from './readerProtocol';
+
+await serveReader(readDocx);

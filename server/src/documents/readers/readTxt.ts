@@ -1,0 +1,59 @@
+import { fileTypeFromBuffer } from 'file-type';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { computedMIMEType } from 'whatwg-mimetype';
+import { ServiceError } from '../../ServiceError';
+import { continuesSentence } from '../lineBreaks';
+
+/** The encodings that jschardet and iconv-lite name differently. */
+const ICONV_NAME_BY_ENCODING = new Map([
+  ['utf-8-sig', 'utf-8'],
+  ['euc_jis_2004', 'euc-jp'],
+  ['shift_jis_2004', 'shift_jis'],
+]);
+
+/** The HTML of a web archive (MHTML) follows its preamble and two headers. */
+const SNIFFED_SECTION_COUNT = 4;
+/** Editors and mail programs wrap at 60 to 80 columns; shorter lines are meant. */
+const MIN_WRAPPED_LINE_LENGTH = 50;
+
+function decodeText(file: Buffer): string {
+  const { encoding } = chardet.detect(file, {
+    compatNames: false,
+    encodingEra: chardet.EncodingEra.MODERN_WEB,
+  });
+  if (encoding === null) {
+    throw new ServiceError('unreadable_file', 'content is binary');
+  }
+  return iconv.decode(file, ICONV_NAME_BY_ENCODING.get(encoding) ?? encoding);
+}
+
+async function assertPlainText(text: string): Promise<void> {
+  for (const section of text.trim().split(/\n\r?\n/, SNIFFED_SECTION_COUNT)) {
+    const bytes = Buffer.from(section);
+    const type = computedMIMEType(bytes);
+    const isRtf = (await fileTypeFromBuffer(bytes))?.ext === 'rtf';
+    if (isRtf || type.isHTML() || type.isXML() || type.subtype === 'pdf') {
+      throw new ServiceError('unreadable_file', 'content is markup');
+    }
+  }
+}
+
+function* joinWrappedLines(lines: readonly string[]): Generator<string> {
+  let paragraph = '';
+  for (const [lineIndex, line] of lines.entries()) {
+    paragraph += `${line} `;
+    const isWrapped =
+      line.length >= MIN_WRAPPED_LINE_LENGTH &&
+      continuesSentence(line.trim(), lines[lineIndex + 1]?.trim() ?? '');
+    if (isWrapped) continue;
+    yield paragraph;
+    paragraph = '';
+  }
+}
+
+export async function readTxt(file: Buffer): Promise<Iterable<string>> {
+  const text = decodeText(file);
+  await assertPlainText(text);
+  return joinWrappedLines(text.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/));
+}

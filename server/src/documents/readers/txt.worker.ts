@@ -1,0 +1,4 @@
+import { readTxt } from './readTxt';
+import { serveReader } from './readerProtocol';
+
+await serveReader(readTxt);
