@@ -62,6 +62,11 @@ it('drops steady room noise', () => {
   expect(getSegmentDurations(createTone(10_000, -35))).toEqual([]);
 });
 
+it('drops room noise that follows the microphone warm-up', () => {
+  const warmUp = createTone(200, -Infinity);
+  expect(getSegmentDurations(warmUp, createTone(3_000, -45))).toEqual([]);
+});
+
 it('drops a click', () => {
   const silence = createSilence(1_000);
   expect(getSegmentDurations(silence, createSpeech(100), silence)).toEqual([]);

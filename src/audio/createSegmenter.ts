@@ -8,9 +8,10 @@ const MIN_SPEECH_MS = 150;
 /** Audio kept before speech: the noise estimate needs this long to settle. */
 const MAX_LEAD_IN_MS = 1_000;
 
-/** The noise level is the lowest decile of about five seconds of buffers. */
+/** The noise level is that of the quietest buffer in about five seconds. */
 const NOISE_WINDOW_LENGTH = 50;
-const NOISE_QUANTILE = 0.1;
+/** Microphones start with digital silence, which is not the room's noise. */
+const WARM_UP_BUFFER_COUNT = 3;
 const SPEECH_MARGIN_DB = 6;
 const MIN_THRESHOLD_DBFS = -60;
 /** Anything louder is sent: losing speech is worse than sending noise. */
@@ -31,10 +32,11 @@ function sumDurationsMs(frames: readonly Frame[]): number {
   return frames.reduce((sum, frame) => sum + getDurationMs(frame), 0);
 }
 
-function estimateSpeechThreshold(recentDbfs: readonly number[]): number {
-  const ascending = [...recentDbfs].sort((left, right) => left - right);
-  const noiseDbfs = ascending[Math.floor(ascending.length * NOISE_QUANTILE)];
-  const threshold = (noiseDbfs ?? -Infinity) + SPEECH_MARGIN_DB;
+function estimateSpeechThreshold(streamDbfs: readonly number[]): number {
+  const recentDbfs = streamDbfs
+    .slice(WARM_UP_BUFFER_COUNT)
+    .slice(-NOISE_WINDOW_LENGTH);
+  const threshold = Math.min(...recentDbfs) + SPEECH_MARGIN_DB;
   return Math.min(Math.max(threshold, MIN_THRESHOLD_DBFS), MAX_THRESHOLD_DBFS);
 }
 
@@ -64,8 +66,8 @@ export function createSegmenter(
   onSegmentClosed: (segment: PcmBuffer) => void,
 ): Segmenter {
   const openFrames: Frame[] = [];
-  let recentDbfs: number[] = [];
-  let thresholdDbfs = MIN_THRESHOLD_DBFS;
+  const streamDbfs: number[] = [];
+  let thresholdDbfs = MAX_THRESHOLD_DBFS;
   let sampleRate = 0;
   // Stays set when rising noise lifts the threshold above speech already heard.
   let hasSpeech = false;
@@ -94,8 +96,8 @@ export function createSegmenter(
 
     const rmsDbfs = measureRmsDbfs(buffer);
     openFrames.push({ ...buffer, rmsDbfs });
-    recentDbfs = [...recentDbfs, rmsDbfs].slice(-NOISE_WINDOW_LENGTH);
-    thresholdDbfs = estimateSpeechThreshold(recentDbfs);
+    streamDbfs.push(rmsDbfs);
+    thresholdDbfs = estimateSpeechThreshold(streamDbfs);
     hasSpeech ||= detectSpeech();
 
     const durationMs = sumDurationsMs(openFrames);
