@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { compileFunction } from 'node:vm';
+import { runInNewContext } from 'node:vm';
 
 /** A C++ object in the WASM heap, which no garbage collector frees. */
 export interface NativeObject {
@@ -119,6 +119,12 @@ export async function loadBergamotModule(): Promise<BergamotModule> {
         resolve(this);
       },
     };
-    compileFunction(script, ['Module'])(hooks);
+    // The script keeps its state in globals, so each instance needs a context.
+    runInNewContext(script, {
+      Module: hooks,
+      crypto,
+      performance,
+      TextDecoder,
+    });
   });
 }
