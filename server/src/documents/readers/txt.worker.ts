@@ -1,4 +1,4 @@
-import { readTxt } from './readTxt';
 import { serveReader } from './readerProtocol';
+import { readTxt } from './readTxt';
 
 await serveReader(readTxt);
