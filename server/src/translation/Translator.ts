@@ -88,16 +88,12 @@ export class Translator implements TranslationService {
 
   private async detectLanguage(lines: readonly string[]): Promise<string> {
     const { phraseTable, detector } = this.parts;
-    const phraseLanguages = phraseTable.findLanguages(lines);
     const language =
-      phraseLanguages.length === 1
-        ? phraseLanguages[0]
-        : await detector.detectLanguage({
-            text: lines.map(removeSpans).join(' '),
-            preferredLanguages: this.engineLanguages,
-            allowedLanguages:
-              phraseLanguages.length > 0 ? phraseLanguages : undefined,
-          });
+      phraseTable.findLanguage(lines) ??
+      (await detector.detectLanguage({
+        text: lines.map(removeSpans).join(' '),
+        preferredLanguages: this.engineLanguages,
+      }));
     if (language) return language;
     const message = 'text is in a script that no language of the catalogue has';
     throw new ServiceError('unsupported_language', message);

@@ -9,7 +9,10 @@ const GALICIAN_WORDS = new Set(
 );
 
 /** eld lacks Galician, and fastText takes most short phrases for its neighbours. */
-export function isMistakenGalician(language: string, words: string): boolean {
+export function isMistakenGalician(
+  language: string | undefined,
+  words: string,
+): boolean {
   return (
     (language === 'es' || language === 'pt') &&
     words.split(' ').some(word => GALICIAN_WORDS.has(word))

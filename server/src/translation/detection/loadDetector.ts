@@ -1,24 +1,13 @@
 import { findLanguage } from '@tolka/contract';
 import { eld } from 'eld/medium';
 import { getLIDModel } from 'fasttext.wasm.js';
+import { chooseLanguage, type Scores } from './chooseLanguage';
 import { isMistakenGalician } from './galician';
 import type { DetectionRequest } from './LanguageDetector';
 import { detectChineseVariant, listLanguagesByScript } from './scripts';
 
 const MAX_SAMPLE_LENGTH = 1_000;
 const MIN_FASTTEXT_PROBABILITY = 0.0001;
-
-// A language's score is the natural logarithm of its fastText probability plus
-// the terms below, so 1 weighs as much as a probability 2.7 times as high.
-/** Keeps a language that fastText rules out within reach of eld's verdict. */
-const PROBABILITY_SMOOTHING = 0.001;
-/** Multiplies the distance from eld's best score, which is between 0 and 1. */
-const ELD_WEIGHT = 60;
-/** For languages that eld lacks, which are rare in fastText's training data. */
-const RARE_LANGUAGE_BONUS = 1;
-const PREFERRED_LANGUAGE_BONUS = 1.5;
-
-type Scores = Map<string, number>;
 
 /** Keys `scores` by catalogue code; of two aliases, the higher score counts. */
 function convertToScores(scores: [tag: string, score: number][]): Scores {
@@ -49,7 +38,9 @@ export async function loadDetector(): Promise<
 > {
   const fastText = await (await getLIDModel()).load();
   const eldLanguages = new Set(
-    Object.values(eld.info().Languages).map(tag => findLanguage(tag)?.code),
+    Object.values(eld.info().Languages).flatMap(
+      tag => findLanguage(tag)?.code ?? [],
+    ),
   );
 
   function predictWithFastText(words: string): Scores {
@@ -66,39 +57,16 @@ export async function loadDetector(): Promise<
     return convertToScores(scores);
   }
 
-  function createScorer(words: string): (language: string) => number {
-    const probabilities = predictWithFastText(words);
-    const eldScores = convertToScores(
-      Object.entries(eld.detect(words).getScores()),
-    );
-    const bestEldScore = Math.max(0, ...eldScores.values());
-    return language => {
-      const probability = probabilities.get(language);
-      const eldScore = eldScores.get(language);
-      if (probability === undefined && eldScore === undefined) return -Infinity;
-      const eldTerm = eldLanguages.has(language)
-        ? ELD_WEIGHT * ((eldScore ?? 0) - bestEldScore)
-        : RARE_LANGUAGE_BONUS;
-      return Math.log((probability ?? 0) + PROBABILITY_SMOOTHING) + eldTerm;
-    };
-  }
-
-  return ({ text, preferredLanguages, allowedLanguages }) => {
+  return ({ text, preferredLanguages }) => {
     const words = extractWords(text);
-    const getScore = createScorer(words);
-    const [best] = (allowedLanguages ?? listLanguagesByScript(words))
-      .map(language => ({
-        language,
-        score:
-          getScore(language) +
-          (preferredLanguages.includes(language)
-            ? PREFERRED_LANGUAGE_BONUS
-            : 0),
-      }))
-      .sort((left, right) => right.score - left.score);
-
-    if (!best || allowedLanguages) return best?.language;
-    if (best.language.startsWith('zh-')) return detectChineseVariant(words);
-    return isMistakenGalician(best.language, words) ? 'gl' : best.language;
+    const language = chooseLanguage(listLanguagesByScript(words), {
+      textLength: words.length,
+      fastTextProbabilities: predictWithFastText(words),
+      eldScores: convertToScores(Object.entries(eld.detect(words).getScores())),
+      eldLanguages,
+      preferredLanguages,
+    });
+    if (language?.startsWith('zh-')) return detectChineseVariant(words);
+    return isMistakenGalician(language, words) ? 'gl' : language;
   };
 }

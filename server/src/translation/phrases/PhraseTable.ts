@@ -6,6 +6,10 @@ export type PhraseTexts = Readonly<Record<string, string>>;
 /** Phrase ids by language. */
 type Matches = Map<string, string>;
 
+/** In this order, these take a phrase that languages share, such as "Hola". */
+const WIDELY_SPOKEN_LANGUAGES =
+  'en zh-Hans es hi ar fr pt ru id de ja it tr pl nl sv'.split(' ');
+
 function createKey(text: string, isAsked = isQuestion(text)): string {
   return normalizeWording(text) + (isAsked ? '?' : '');
 }
@@ -34,15 +38,15 @@ export class PhraseTable {
     return [...this.textsByLanguage.keys()];
   }
 
-  /** Lists the languages in which every one of `lines` is a phrase. */
-  findLanguages(lines: readonly string[]): string[] {
-    let languages = this.languages;
+  /** Finds a language in which every one of `lines` is a phrase. */
+  findLanguage(lines: readonly string[]): string | undefined {
+    let languages = [...WIDELY_SPOKEN_LANGUAGES, ...this.languages];
     for (const line of lines) {
       const matches = this.matchesByKey.get(createKey(line));
-      if (!matches) return [];
+      if (!matches) return undefined;
       languages = languages.filter(language => matches.has(language));
     }
-    return languages;
+    return languages[0];
   }
 
   /** Returns undefined if `line` is no phrase or a language has no table. */
