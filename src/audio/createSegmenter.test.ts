@@ -27,6 +27,16 @@ it.each([
   expect(durations).toEqual([3_000, 1_000]);
 });
 
+it('closes a segment at a pause that holds a breath', () => {
+  const durations = getSegmentDurations(
+    createSilence(500),
+    createSpeech(1_000),
+    createTone(500, -45),
+    createSpeech(1_000),
+  );
+  expect(durations).toEqual([2_000, 1_000]);
+});
+
 it('keeps a segment open across a gap between words', () => {
   const speech = createSpeech(1_000);
   const durations = getSegmentDurations(speech, createSilence(300), speech);

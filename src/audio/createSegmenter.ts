@@ -2,6 +2,8 @@ import type { PcmBuffer } from './AudioInput';
 import { getDurationMs, measureRmsDbfs } from './pcm';
 
 const PAUSE_MS = 500;
+/** Breath and echo in a pause exceed the noise, but stay far below the voice. */
+const PAUSE_DEPTH_DB = 20;
 const MAX_SEGMENT_MS = 8_000;
 /** A shorter sound is a click, such as the tap on the microphone button. */
 const MIN_SPEECH_MS = 150;
@@ -12,7 +14,7 @@ const MAX_LEAD_IN_MS = 1_000;
 const NOISE_WINDOW_LENGTH = 50;
 /** Microphones start with digital silence, which is not the room's noise. */
 const WARM_UP_BUFFER_COUNT = 3;
-const SPEECH_MARGIN_DB = 6;
+const SPEECH_MARGIN_DB = 4;
 const MIN_THRESHOLD_DBFS = -60;
 /** Anything louder is sent: losing speech is worse than sending noise. */
 const MAX_THRESHOLD_DBFS = -24;
@@ -77,8 +79,12 @@ export function createSegmenter(
     sumDurationsMs(openFrames.filter(isSpeech)) >= MIN_SPEECH_MS;
 
   function getTrailingPauseMs(): number {
-    const lastSpeechIndex = openFrames.map(isSpeech).lastIndexOf(true);
-    return sumDurationsMs(openFrames.slice(lastSpeechIndex + 1));
+    const peakDbfs = Math.max(...openFrames.map(frame => frame.rmsDbfs));
+    const pauseDbfs = Math.max(thresholdDbfs, peakDbfs - PAUSE_DEPTH_DB);
+    const lastVoicedIndex = openFrames
+      .map(frame => frame.rmsDbfs > pauseDbfs)
+      .lastIndexOf(true);
+    return sumDurationsMs(openFrames.slice(lastVoicedIndex + 1));
   }
 
   function closeSegment(frameCount: number): void {
