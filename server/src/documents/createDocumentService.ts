@@ -13,8 +13,8 @@ const TYPE_SAMPLE_BYTES = 4_100;
 
 export async function createDocumentService(
   ocr: OcrService,
-  runner = new ParserRunner(),
 ): Promise<DocumentService> {
+  const runner = new ParserRunner();
   const isPopplerInstalled = POPPLER_PROGRAMS.every(isProgramInstalled);
 
   async function readParagraphs(
@@ -36,7 +36,7 @@ export async function createDocumentService(
         return runReaderWorker('docx', runParser);
       case 'cfb':
         return runReaderWorker('doc', runParser);
-      // Short signatures also match prose ("BMW" is a bitmap to file-type), so
+      // Short signatures also match prose ("GIFT" is a GIF to file-type), so
       // the text reader decides whether any other content is binary.
       default:
         return runReaderWorker('txt', runParser);

@@ -1,9 +1,4 @@
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
+import type { Box } from './Box';
 
 export interface Word extends Box {
   /** In visual order: right-to-left text is reversed. */

@@ -1,5 +1,11 @@
-import bidiFactory from 'bidi-js';
-import type { Box, PageLayout, Word } from './parseLayout';
+import {
+  type Box,
+  getEnclosingBox,
+  isSameLine,
+  isSeparatedBySpace,
+} from './Box';
+import type { PageLayout, Word } from './parseLayout';
+import { convertToLogicalOrder, isMostlyRightToLeft } from './textDirection';
 
 /** A line whose box is mirrored on a right-to-left page, so it starts at `left`. */
 export interface TextLine extends Box {
@@ -11,43 +17,10 @@ export interface TextLine extends Box {
   firstWordWidth: number;
 }
 
-/** Poppler also splits words where the font changes, but leaves no gap there. */
-const MIN_SPACE_WIDTH_EM = 0.07;
-
-const RIGHT_TO_LEFT_LETTERS =
-  /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}]/gu;
 /** A line of these scripts wraps between any two characters or unspaced words. */
 export const UNSPACED_SCRIPT =
   /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\uff01-\uff60]/u;
 const UNSPACED_WORD_WIDTH_EM = 3;
-
-const bidi = bidiFactory();
-
-function isMostlyRightToLeft(text: string): boolean {
-  const rightToLeftCount = text.match(RIGHT_TO_LEFT_LETTERS)?.length ?? 0;
-  if (rightToLeftCount === 0) return false;
-  return rightToLeftCount * 2 > (text.match(/\p{L}/gu)?.length ?? 0);
-}
-
-/** The bidirectional algorithm, applied to its own output, undoes itself. */
-function convertToLogicalOrder(visualText: string): string {
-  if (!visualText.match(RIGHT_TO_LEFT_LETTERS)) return visualText;
-  const direction = isMostlyRightToLeft(visualText) ? 'rtl' : 'ltr';
-  const levels = bidi.getEmbeddingLevels(visualText, direction);
-  return bidi
-    .getReorderedIndices(visualText, levels)
-    .map(index => visualText[index])
-    .join('');
-}
-
-function getEnclosingBox(boxes: readonly Box[]): Box {
-  return {
-    left: Math.min(...boxes.map(box => box.left)),
-    top: Math.min(...boxes.map(box => box.top)),
-    right: Math.max(...boxes.map(box => box.right)),
-    bottom: Math.max(...boxes.map(box => box.bottom)),
-  };
-}
 
 function mergeAdjacentWords(fragments: readonly Word[]): Word[] {
   const words: Word[] = [];
@@ -64,18 +37,6 @@ function mergeAdjacentWords(fragments: readonly Word[]): Word[] {
     }
   }
   return words;
-}
-
-/** Measures in both directions, since a page can hold rotated lines. */
-function isSeparatedBySpace(first: Box, second: Box): boolean {
-  const gap = Math.max(
-    second.left - first.right,
-    first.left - second.right,
-    second.top - first.bottom,
-    first.top - second.bottom,
-  );
-  const height = Math.min(first.bottom - first.top, second.bottom - second.top);
-  return gap > MIN_SPACE_WIDTH_EM * height;
 }
 
 function createTextLine(fragments: Word[], isMirrored: boolean): TextLine[] {
@@ -103,12 +64,32 @@ function createTextLine(fragments: Word[], isMirrored: boolean): TextLine[] {
   ];
 }
 
+/** Poppler splits a line at a wide space: after a bullet, or in justified text. */
+function mergeSplitLines(lines: readonly Word[][]): Word[][] {
+  const mergedLines: Word[][] = [];
+  for (const words of lines) {
+    const previousWords = mergedLines.at(-1);
+    if (
+      previousWords &&
+      isSameLine(getEnclosingBox(previousWords), getEnclosingBox(words))
+    ) {
+      previousWords.push(...words);
+      previousWords.sort((first, second) => first.left - second.left);
+    } else {
+      mergedLines.push([...words]);
+    }
+  }
+  return mergedLines;
+}
+
 /** Lists the lines of a page, without the page number above or below them. */
 export function listTextLines({ lines, pageNumber }: PageLayout): TextLine[] {
   const isMirrored = isMostlyRightToLeft(
     lines.flatMap(words => words.map(word => word.text)).join(''),
   );
-  const textLines = lines.flatMap(words => createTextLine(words, isMirrored));
+  const textLines = mergeSplitLines(lines).flatMap(words =>
+    createTextLine(words, isMirrored),
+  );
   const isAloneAtEdge = (line: TextLine): boolean => {
     const others = textLines.filter(other => other !== line);
     return (

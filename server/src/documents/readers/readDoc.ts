@@ -2,6 +2,15 @@ import CFB from 'cfb';
 import WordExtractor from 'word-extractor';
 import { ServiceError } from '../../ServiceError';
 
+// @types/word-extractor lacks this option.
+declare module 'word-extractor' {
+  interface Document {
+    getBody(options: { filterUnicode: boolean }): string;
+    getFootnotes(options: { filterUnicode: boolean }): string;
+    getEndnotes(options: { filterUnicode: boolean }): string;
+  }
+}
+
 /** FibBase.fEncrypted, in the WordDocument stream ([MS-DOC] 2.5.2). */
 const FIB_FLAGS_OFFSET = 0x0a;
 const ENCRYPTED_FLAG = 0x0100;
@@ -26,15 +35,17 @@ export async function readDoc(file: Buffer): Promise<string[]> {
     throw new ServiceError('password_protected', 'Word file is encrypted');
   }
   const document = await new WordExtractor().extract(file);
+  // By default, word-extractor turns dashes into hyphens and straightens quotes.
+  const options = { filterUnicode: false };
   const parts = [
-    document.getBody(),
-    document.getTextboxes({ includeHeadersAndFooters: false }),
-    document.getFootnotes(),
-    document.getEndnotes(),
+    document.getBody(options),
+    document.getTextboxes({ ...options, includeHeadersAndFooters: false }),
+    document.getFootnotes(options),
+    document.getEndnotes(options),
   ];
   const marginParts = [
-    document.getHeaders({ includeFooters: true }),
-    document.getTextboxes({ includeBody: false }),
+    document.getHeaders({ ...options, includeFooters: true }),
+    document.getTextboxes({ ...options, includeBody: false }),
   ];
   const splitParagraphs = (part: string): string[] =>
     part.split('\n').flatMap(splitTableRow);

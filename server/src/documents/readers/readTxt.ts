@@ -14,8 +14,11 @@ const ICONV_NAME_BY_ENCODING = new Map([
 
 /** The HTML of a web archive (MHTML) follows its preamble and two headers. */
 const SNIFFED_SECTION_COUNT = 4;
-/** Editors and mail programs wrap at 60 to 80 columns; shorter lines are meant. */
+const NON_TEXT_SUBTYPES = ['html', 'xml', 'pdf', 'octet-stream'];
+
+/** Editors and mail programs wrap at 60 to 100 columns; other breaks are meant. */
 const MIN_WRAPPED_LINE_LENGTH = 50;
+const MAX_WRAPPED_LINE_LENGTH = 100;
 
 function decodeText(file: Buffer): string {
   const { encoding } = chardet.detect(file, {
@@ -28,13 +31,14 @@ function decodeText(file: Buffer): string {
   return iconv.decode(file, ICONV_NAME_BY_ENCODING.get(encoding) ?? encoding);
 }
 
+/** Markup is valid in any encoding, and binary data can pass for UTF-16. */
 async function assertPlainText(text: string): Promise<void> {
   for (const section of text.trim().split(/\n\r?\n/, SNIFFED_SECTION_COUNT)) {
     const bytes = Buffer.from(section);
-    const type = computedMIMEType(bytes);
+    const { subtype } = computedMIMEType(bytes);
     const isRtf = (await fileTypeFromBuffer(bytes))?.ext === 'rtf';
-    if (isRtf || type.isHTML() || type.isXML() || type.subtype === 'pdf') {
-      throw new ServiceError('unreadable_file', 'content is markup');
+    if (isRtf || NON_TEXT_SUBTYPES.includes(subtype)) {
+      throw new ServiceError('unreadable_file', 'content is not plain text');
     }
   }
 }
@@ -45,6 +49,7 @@ function* joinWrappedLines(lines: readonly string[]): Generator<string> {
     paragraph += `${line} `;
     const isWrapped =
       line.length >= MIN_WRAPPED_LINE_LENGTH &&
+      line.length <= MAX_WRAPPED_LINE_LENGTH &&
       continuesSentence(line.trim(), lines[lineIndex + 1]?.trim() ?? '');
     if (isWrapped) continue;
     yield paragraph;

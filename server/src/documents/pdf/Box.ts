@@ -1,0 +1,44 @@
+/** In points, with the y axis pointing down. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Poppler also splits words where the font changes, but leaves no gap there. */
+const MIN_SPACE_WIDTH_EM = 0.07;
+
+/** Wider gaps separate table cells or columns. */
+const MAX_SPACE_WIDTH_EM = 2.5;
+
+export function getEnclosingBox(boxes: readonly Box[]): Box {
+  return {
+    left: Math.min(...boxes.map(box => box.left)),
+    top: Math.min(...boxes.map(box => box.top)),
+    right: Math.max(...boxes.map(box => box.right)),
+    bottom: Math.max(...boxes.map(box => box.bottom)),
+  };
+}
+
+/** Measures in both directions, since a page can hold rotated lines. */
+export function isSeparatedBySpace(first: Box, second: Box): boolean {
+  const gap = Math.max(
+    second.left - first.right,
+    first.left - second.right,
+    second.top - first.bottom,
+    first.top - second.bottom,
+  );
+  const height = Math.min(first.bottom - first.top, second.bottom - second.top);
+  return gap > MIN_SPACE_WIDTH_EM * height;
+}
+
+export function isSameLine(first: Box, second: Box): boolean {
+  const height = Math.min(first.bottom - first.top, second.bottom - second.top);
+  const sharedHeight =
+    Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
+  const gap = Math.max(second.left - first.right, first.left - second.right);
+  return (
+    sharedHeight > height / 2 && gap > 0 && gap < MAX_SPACE_WIDTH_EM * height
+  );
+}

@@ -1,0 +1,24 @@
+import type { OcrService } from '../../services';
+import { createDocumentService } from '../createDocumentService';
+
+export interface OcrRequest {
+  image: Buffer;
+  language: string;
+}
+
+/** The real document service, with an OCR engine that records its requests. */
+export async function createExtractor() {
+  const ocrRequests: OcrRequest[] = [];
+  const ocr: OcrService = {
+    engineStatuses: [],
+    async recognizeText(image, language) {
+      ocrRequests.push({ image, language });
+      return { text: 'Scanned text', blocks: [], width: 1, height: 1 };
+    },
+    close: async () => {},
+  };
+  const service = await createDocumentService(ocr);
+  const extractText = (file: Buffer | string): Promise<string> =>
+    service.extractText(Buffer.from(file), new AbortController().signal);
+  return { extractText, ocrRequests };
+}
