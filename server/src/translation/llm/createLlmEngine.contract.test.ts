@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { readConfig } from '../../config';
 import { createLlmEngine } from './createLlmEngine';
+import { LlmClient } from './LlmClient';
 import { buildPrompt } from './prompt';
-import { requestCompletion } from './requestCompletion';
 
 const config = readConfig();
 const PAIR = { source: 'en', target: 'es' };
@@ -51,7 +51,10 @@ describe.skipIf(!config.llm)('the server at LLM_BASE_URL', () => {
       maxTokenCount: 1,
     };
     await expect(
-      requestCompletion(config.llm!, request, new AbortController().signal),
+      new LlmClient(config.llm!).requestCompletion(
+        request,
+        new AbortController().signal,
+      ),
     ).rejects.toThrow('truncated answer');
   });
 });

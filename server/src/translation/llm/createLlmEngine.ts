@@ -12,6 +12,7 @@ import {
   splitLongSentence,
 } from '../bergamot/chunking/sentences';
 import type { TranslationEngine } from '../TranslationEngine';
+import { LlmClient } from './LlmClient';
 import { translateChunk } from './translateChunk';
 
 /** A prompt and its longest answer fit Ollama's default 4,096-token context. */
@@ -33,6 +34,7 @@ function splitIntoPassages(line: string, language: string): string[] {
 
 /** Translates on the operator's OpenAI-compatible server at `LLM_BASE_URL`. */
 export function createLlmEngine({ llm }: ServerConfig): TranslationEngine {
+  const client = llm && new LlmClient(llm);
   const languages = new Set(llm?.languages);
   const scheduler = new ChunkScheduler({
     name: 'LLM',
@@ -52,7 +54,7 @@ export function createLlmEngine({ llm }: ServerConfig): TranslationEngine {
     supportsPair: ({ source, target }) =>
       source !== target && languages.has(source) && languages.has(target),
     async translateLines(lines, pair, signal) {
-      if (!llm) {
+      if (!client) {
         throw new ServiceError('engine_unavailable', 'LLM_BASE_URL is not set');
       }
       const passagesByLine = lines.map(line =>
@@ -61,7 +63,7 @@ export function createLlmEngine({ llm }: ServerConfig): TranslationEngine {
       const translations = await scheduler.mapChunks(
         groupIntoChunks(listTranslatableSegments(passagesByLine), CHUNK_LIMITS),
         (chunk, chunkSignal) =>
-          translateChunk(chunk, { config: llm, pair, signal: chunkSignal }),
+          translateChunk(chunk, { client, pair, signal: chunkSignal }),
         signal,
       );
       return assembleLines(passagesByLine, translations.flat(), pair.target);

@@ -4,33 +4,29 @@ import {
   splitIntoSentences,
 } from '../bergamot/chunking/sentences';
 import type { LanguagePair } from '../TranslationEngine';
+import { createLlmError, type LlmClient } from './LlmClient';
 import { buildPrompt, parseAnswerLines } from './prompt';
-import {
-  createLlmError,
-  type LlmConfig,
-  requestCompletion,
-} from './requestCompletion';
 
 // Scripts such as Burmese and Tibetan take several tokens for each character.
 const MAX_TOKENS_PER_CHARACTER = 4;
 const BASE_TOKEN_COUNT = 64;
 
 export interface ChunkContext {
-  config: LlmConfig;
+  client: LlmClient;
   pair: LanguagePair;
   signal: AbortSignal;
 }
 
 async function requestAnswerLines(
   lines: readonly string[],
-  { config, pair, signal }: ChunkContext,
+  { client, pair, signal }: ChunkContext,
 ): Promise<string[]> {
   const text = lines.join('\n');
   const request = {
     prompt: buildPrompt(lines, pair),
     maxTokenCount: BASE_TOKEN_COUNT + text.length * MAX_TOKENS_PER_CHARACTER,
   };
-  const answer = await requestCompletion(config, request, signal);
+  const answer = await client.requestCompletion(request, signal);
   const answerLines = parseAnswerLines(answer);
   if (answerLines.length === 0) throw createLlmError('sent an empty answer');
   if (isLooping(answer, text)) throw createLlmError('sent a looping answer');

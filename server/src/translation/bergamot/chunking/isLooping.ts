@@ -12,8 +12,6 @@ function getMaxRepeatCount(text: string, minRunLength: number): number {
 
 /** Whether a model repeated a phrase far more often than its source does. */
 export function isLooping(translation: string, source: string): boolean {
-  return (
-    getMaxRepeatCount(translation, MIN_LOOP_LENGTH) >
-    2 * getMaxRepeatCount(source, 0)
-  );
+  const repeatCount = getMaxRepeatCount(translation, MIN_LOOP_LENGTH);
+  return repeatCount > 1 && repeatCount > 2 * getMaxRepeatCount(source, 0);
 }
