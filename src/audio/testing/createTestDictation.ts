@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import type { PcmBuffer } from '../AudioInput';
 import { createDictation } from '../createDictation';
 import { MIN_OPEN_MS } from '../openMicrophone';
