@@ -10,7 +10,7 @@ function createScheduler(concurrency: number, maxChunkCount = 10) {
     maxChunkCount,
   });
   const tasks = new Map();
-  const startRequest = async (chunks: string[]) => {
+  const submitChunks = async (chunks: string[]) => {
     const controller = new AbortController();
     const result = scheduler.mapChunks(
       chunks,
@@ -29,68 +29,68 @@ function createScheduler(concurrency: number, maxChunkCount = 10) {
     await setImmediate();
   };
   const getStartedChunks = () => [...tasks.keys()];
-  return { tasks, startRequest, finishChunk, getStartedChunks };
+  return { tasks, submitChunks, finishChunk, getStartedChunks };
 }
 
 describe('ChunkScheduler', () => {
   it('runs as many chunks at once as its concurrency', async () => {
-    const { startRequest, getStartedChunks } = createScheduler(2);
-    await startRequest(['a', 'b', 'c']);
+    const { submitChunks, getStartedChunks } = createScheduler(2);
+    await submitChunks(['a', 'b', 'c']);
     expect(getStartedChunks()).toEqual(['a', 'b']);
   });
 
   it('returns results in the order of the chunks', async () => {
-    const { startRequest, finishChunk } = createScheduler(2);
-    const { outcome } = await startRequest(['a', 'b']);
+    const { submitChunks, finishChunk } = createScheduler(2);
+    const { outcome } = await submitChunks(['a', 'b']);
     await finishChunk('b');
     await finishChunk('a');
     expect(await outcome).toEqual(['A', 'B']);
   });
 
   it('runs a short request between the chunks of a long one', async () => {
-    const { startRequest, finishChunk, getStartedChunks } = createScheduler(1);
-    await startRequest(['a', 'b', 'c']);
-    await startRequest(['short']);
+    const { submitChunks, finishChunk, getStartedChunks } = createScheduler(1);
+    await submitChunks(['a', 'b', 'c']);
+    await submitChunks(['short']);
     await finishChunk('a');
     expect(getStartedChunks()).toEqual(['a', 'short']);
   });
 
   it('refuses a request while it is full', async () => {
-    const { startRequest } = createScheduler(1, 2);
-    await startRequest(['a', 'b']);
-    const { outcome } = await startRequest(['c']);
+    const { submitChunks } = createScheduler(1, 2);
+    await submitChunks(['a', 'b']);
+    const { outcome } = await submitChunks(['c']);
     expect(await outcome).toMatchObject({ code: 'rate_limited' });
   });
 
   it('admits a request after the one that filled it aborts', async () => {
-    const { startRequest, getStartedChunks } = createScheduler(2, 1);
-    const { controller, outcome } = await startRequest(['a']);
+    const { submitChunks, getStartedChunks } = createScheduler(2, 1);
+    const { controller, outcome } = await submitChunks(['a']);
     controller.abort();
     await outcome;
-    await startRequest(['b']);
+    await submitChunks(['b']);
     expect(getStartedChunks()).toContain('b');
   });
 
   it('starts no waiting chunk of an aborted request', async () => {
-    const { startRequest, finishChunk, getStartedChunks } = createScheduler(1);
-    await startRequest(['a']);
-    const { controller } = await startRequest(['b']);
+    const { submitChunks, finishChunk, getStartedChunks } = createScheduler(1);
+    await submitChunks(['a']);
+    const { controller } = await submitChunks(['b']);
     controller.abort();
     await finishChunk('a');
     expect(getStartedChunks()).toEqual(['a']);
   });
 
   it('keeps the slot of an aborted chunk until its task ends', async () => {
-    const { startRequest, getStartedChunks } = createScheduler(1);
-    const { controller } = await startRequest(['a']);
+    const { submitChunks, getStartedChunks } = createScheduler(1);
+    const { controller } = await submitChunks(['a']);
     controller.abort();
-    await startRequest(['b']);
+    await submitChunks(['b']);
     expect(getStartedChunks()).toEqual(['a']);
   });
 
   it('aborts the other chunks when one fails', async () => {
-    const { startRequest, tasks } = createScheduler(2);
-    const { outcome } = await startRequest(['a', 'b']);
+    const { submitChunks, tasks } = createScheduler(2);
+    const { outcome } = await submitChunks(['a', 'b']);
     const error = new Error('chunk failed');
     tasks.get('a').reject(error);
     await outcome;
