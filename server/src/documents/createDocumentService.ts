@@ -3,9 +3,9 @@ import { isProgramInstalled } from '../runtime/programs';
 import { ServiceError } from '../ServiceError';
 import type { DocumentService, OcrService } from '../services';
 import { formatParagraphs } from './formatParagraphs';
-import { ParserRunner } from './ParserRunner';
 import { POPPLER_PROGRAMS } from './pdf/poppler';
 import { readPdf } from './pdf/readPdf';
+import { ParserRunner } from './processes/ParserRunner';
 import { runReaderWorker } from './readers/readerProtocol';
 
 /** file-type inflates ZIP entries on the event loop, so it gets only a sample. */

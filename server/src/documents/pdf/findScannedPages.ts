@@ -1,6 +1,6 @@
 import { MAX_IMAGE_PIXELS, MAX_SCANNED_PAGE_COUNT } from '@tolka/contract';
 import { ServiceError } from '../../ServiceError';
-import type { RunParser } from '../ParserRunner';
+import type { RunParser } from '../processes/ParserRunner';
 import { countCharacters, type PageLayout } from './parseLayout';
 import { listImages, type PdfImage } from './poppler';
 

@@ -45,35 +45,32 @@ function rotateUpright(lines: Word[][]): Word[][] {
   return rotated;
 }
 
+function parseRow(fields: readonly string[]): Word {
+  // level page_num par_num block_num line_num word_num left top width height conf text
+  const left = Number(fields[6]);
+  const top = Number(fields[7]);
+  const right = left + Number(fields[8]);
+  const bottom = top + Number(fields[9]);
+  return { text: fields.slice(11).join(' '), left, top, right, bottom };
+}
+
 /** Parses the output of `pdftotext -tsv`. */
 export function parseLayout(tsv: string): PageLayout[] {
   const pages: PageLayout[] = [];
   for (const row of tsv.split('\n')) {
-    // level page_num par_num block_num line_num word_num left top width height conf text
     const fields = row.split('\t');
-    const [left = 0, top = 0, width = 0, height = 0] = fields
-      .slice(6, 10)
-      .map(Number);
     const lines = pages.at(-1)?.lines;
-    switch (fields[0]) {
-      case PAGE_LEVEL:
-        pages.push({
-          pageNumber: pages.length + 1,
-          area: width * height,
-          lines: [],
-        });
-        break;
-      case LINE_LEVEL:
-        lines?.push([]);
-        break;
-      case WORD_LEVEL:
-        lines?.at(-1)?.push({
-          text: fields.slice(11).join(' '),
-          left,
-          top,
-          right: left + width,
-          bottom: top + height,
-        });
+    if (fields[0] === WORD_LEVEL) {
+      lines?.at(-1)?.push(parseRow(fields));
+    } else if (fields[0] === LINE_LEVEL) {
+      lines?.push([]);
+    } else if (fields[0] === PAGE_LEVEL) {
+      const { right, bottom } = parseRow(fields);
+      pages.push({
+        pageNumber: pages.length + 1,
+        area: right * bottom,
+        lines: [],
+      });
     }
   }
   return pages.map(page => ({ ...page, lines: rotateUpright(page.lines) }));
@@ -81,5 +78,9 @@ export function parseLayout(tsv: string): PageLayout[] {
 
 /** Spaces are not counted. */
 export function countCharacters({ lines }: PageLayout): number {
-  return lines.flat().reduce((sum, word) => sum + word.text.length, 0);
+  let characterCount = 0;
+  for (const words of lines) {
+    for (const word of words) characterCount += word.text.length;
+  }
+  return characterCount;
 }

@@ -1,6 +1,6 @@
 import { ServiceError } from '../../ServiceError';
 import { createTextTooLongError } from '../formatParagraphs';
-import type { RunParser } from '../ParserRunner';
+import type { RunParser } from '../processes/ParserRunner';
 
 export const POPPLER_PROGRAMS = ['pdftotext', 'pdfimages', 'pdftoppm'];
 

@@ -15,6 +15,7 @@ const PARAGRAPHS = [
   'Lost property is kept for three months at the main station in Vienna, next to the ticket office, and is then given away.',
 ];
 
+const { extractText, ocrRequests } = await createExtractor();
 const scan = await sharp({
   create: { width: 210, height: 297, channels: 3, background: 'white' },
 })
@@ -23,7 +24,6 @@ const scan = await sharp({
 const scannedPage = createScannedPage(scan);
 
 async function extractParagraphs(...pages: PdfPage[]) {
-  const { extractText } = await createExtractor();
   return (await extractText(await createPdf(pages))).split('\n');
 }
 
@@ -120,7 +120,6 @@ describe('separate lines', () => {
 
 describe('a scan', () => {
   it('goes to OCR as an image, without a language', async () => {
-    const { extractText, ocrRequests } = await createExtractor();
     expect(await extractText(await createPdf([scannedPage]))).toBe(
       'Scanned text',
     );
@@ -188,7 +187,6 @@ describe('encryption', () => {
   const pages = [createLinesPage(['Hello'])];
 
   it('with a user password is refused', async () => {
-    const { extractText } = await createExtractor();
     const file = await createPdf(pages, { userPassword: 'secret' });
     await expect(extractText(file)).rejects.toMatchObject({
       code: 'password_protected',
@@ -196,7 +194,6 @@ describe('encryption', () => {
   });
 
   it('with only an owner password is read', async () => {
-    const { extractText } = await createExtractor();
     expect(
       await extractText(await createPdf(pages, { ownerPassword: 'secret' })),
     ).toBe('Hello');

@@ -1,7 +1,7 @@
 import { AUTO_DETECT, MAX_DOCUMENT_TEXT_LENGTH } from '@tolka/contract';
 import type { OcrService } from '../../services';
 import { createTextTooLongError } from '../formatParagraphs';
-import type { RunParser } from '../ParserRunner';
+import type { RunParser } from '../processes/ParserRunner';
 import { findScannedPages } from './findScannedPages';
 import { groupParagraphs } from './groupParagraphs';
 import { joinLines } from './joinLines';

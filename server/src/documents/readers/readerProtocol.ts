@@ -3,7 +3,7 @@ import type { ErrorCode } from '@tolka/contract';
 import { resolveWorkerPath } from '../../paths';
 import { ServiceError } from '../../ServiceError';
 import { formatParagraphs } from '../formatParagraphs';
-import type { RunParser } from '../ParserRunner';
+import type { RunParser } from '../processes/ParserRunner';
 
 // A reader worker is a process that takes one file on stdin, writes one
 // ReaderResult as JSON to stdout and exits.

@@ -1,12 +1,13 @@
+import { afterAll, beforeEach } from 'vitest';
 import type { OcrService } from '../../services';
 import { createDocumentService } from '../createDocumentService';
 
-export interface OcrRequest {
+interface OcrRequest {
   image: Buffer;
   language: string;
 }
 
-/** The real document service, with an OCR engine that records its requests. */
+/** The real document service, with an OCR engine that records one test's requests. */
 export async function createExtractor() {
   const ocrRequests: OcrRequest[] = [];
   const ocr: OcrService = {
@@ -18,6 +19,10 @@ export async function createExtractor() {
     close: async () => {},
   };
   const service = await createDocumentService(ocr);
+  beforeEach(() => {
+    ocrRequests.length = 0;
+  });
+  afterAll(service.close);
   const extractText = (file: Buffer | string): Promise<string> =>
     service.extractText(Buffer.from(file), new AbortController().signal);
   return { extractText, ocrRequests };
