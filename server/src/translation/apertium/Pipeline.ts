@@ -4,10 +4,12 @@ import { decodeStream, encodeStream } from './streamFormat';
 import { Tagger } from './Tagger';
 
 /**
- * The English analysers also read "I" as a Roman numeral. The taggers' models
- * lack that ambiguity, so they mistag the verb after it and must be replaced.
+ * Rare readings of very common words: English "I" as a Roman numeral, and
+ * Spanish "para" as "may give birth". The taggers' models lack these
+ * ambiguities, so they would choose badly and then have to be replaced.
  */
-const NUMERAL_READING_OF_PRONOUN = /(?<=\^I)\/I<num>[^/$]*(?=\/prpers<)/g;
+const RARE_READINGS =
+  /(?<=\^I)\/I<num>[^/$]*(?=\/prpers<)|(?<=\^[Pp]ara\/[^$]*)\/[Pp]arir<[^/$]*/g;
 
 /** The running processes of one Apertium mode, such as `eng-spa`. */
 export class Pipeline {
@@ -28,7 +30,7 @@ export class Pipeline {
   async translate(sentence: string): Promise<string> {
     const readings = await this.analysis.process(encodeStream(sentence));
     const taggedWords = await this.tagger.process(
-      readings.replace(NUMERAL_READING_OF_PRONOUN, ''),
+      readings.replace(RARE_READINGS, ''),
     );
     return decodeStream(await this.generation.process(taggedWords));
   }

@@ -30,11 +30,10 @@ export class Tagger {
   }
 
   process(payload: string): Promise<string> {
-    return new Promise((resolve, reject) => {
-      void this.queue.add(async () => {
-        await this.chain.process(payload).then(resolve, reject);
-        await this.replaceIfModified();
-      });
+    return this.queue.add(async () => {
+      const output = await this.chain.process(payload);
+      await this.replaceIfModified();
+      return output;
     });
   }
 

@@ -4,17 +4,20 @@
 const CONTROL_CHARACTERS = /[\p{Cc}\p{Noncharacter_Code_Point}]/gu;
 const RESERVED_CHARACTERS = /[\^$[\]\\/@<>{}]/g;
 
-/** The full stop ends any open rule; the empty blank marks it as added. */
-const SENTENCE_END = '.[]';
+/**
+ * Transfer rules find both ends of a sentence by a full stop. The empty blank
+ * marks this one as added.
+ */
+const SENTENCE_BOUNDARY = '.[]';
 
 /** Converts plain text to the input of a pipeline. */
 export function encodeStream(text: string): string {
   const escapedText = text
     .replace(CONTROL_CHARACTERS, ' ')
     .replace(RESERVED_CHARACTERS, '\\$&')
-    // The post-generator consumes a tilde that is not inside a [blank].
-    .replace(/~+/g, '[$&]');
-  return escapedText + SENTENCE_END;
+    // Outside a [blank], the post-generator consumes ~, and es-gl mangles @.
+    .replace(/(?:~|\\@)+/g, '[$&]');
+  return `${SENTENCE_BOUNDARY} ${escapedText}${SENTENCE_BOUNDARY}`;
 }
 
 /** Converts the output of a pipeline to plain text. */

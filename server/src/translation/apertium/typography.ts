@@ -25,11 +25,20 @@ function addInvertedMark(sentence: string): string {
   if (!ending || /[¿¡]/.test(sentence)) return sentence;
   const [, mark = '', closingQuote] = ending;
   const clause = sentence.slice(0, ending.index);
-  const quoteEnd = closingQuote ? clause.search(/[^"“«(]*$/) : 0;
+  const startIndex = closingQuote
+    ? Math.max(0, clause.search(/(?<=["“«(])[^"“«(]*$/))
+    : 0;
   const opening = sentence
-    .slice(quoteEnd)
+    .slice(startIndex)
     .replace(/["“«]?[\p{L}\p{N}]/u, `${INVERTED_MARKS[mark]}$&`);
-  return sentence.slice(0, quoteEnd) + opening;
+  return sentence.slice(0, startIndex) + opening;
+}
+
+/** French uses guillemets, and a no-break space inside them and before ?!;: */
+function applyFrenchPunctuation(sentence: string): string {
+  return sentence
+    .replace(/["“]\s?([^"“”]+?)\s?["”]/g, '«\u00A0$1\u00A0»')
+    .replace(/(?<=[\p{L}\p{N}»)])[?!;:]+(?=\s|$)/gu, '\u00A0$&');
 }
 
 /** Applies the capitals and punctuation of `target` to a translated sentence. */
@@ -38,13 +47,13 @@ export function applyTypography(
   original: string,
   target: string,
 ): string {
-  const strayWhitespace =
-    target === 'fr' ? /\s(?=[.,](?: |$))/g : /\s(?=[.,;:?!](?: |$))/g;
   const sentence = restoreInitialCapital(translation, original).replace(
-    strayWhitespace,
+    /\s(?=[.,;:?!](?: |$))/g,
     '',
   );
-  return target === 'es'
-    ? addInvertedMark(sentence)
-    : sentence.replace(/[¿¡]/g, '');
+  if (target === 'es') return addInvertedMark(sentence);
+  const withoutInvertedMarks = sentence.replace(/[¿¡]/g, '');
+  return target === 'fr'
+    ? applyFrenchPunctuation(withoutInvertedMarks)
+    : withoutInvertedMarks;
 }

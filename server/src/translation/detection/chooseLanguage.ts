@@ -4,7 +4,9 @@
 /** Keeps a language that fastText rules out within reach of eld's verdict. */
 const PROBABILITY_SMOOTHING = 0.001;
 /** Multiplies the distance from eld's best score, which is between 0 and 1. */
-const ELD_WEIGHT = 80;
+const ELD_WEIGHT = 120;
+/** eld scores 0 for a word that its n-grams miss, which is weak evidence. */
+const MAX_ELD_DISTANCE = 0.1;
 /** From this length, the detectors count in full against the bonuses. */
 const RELIABLE_TEXT_LENGTH = 30;
 const PREFERRED_LANGUAGE_BONUS = 1.5;
@@ -30,7 +32,7 @@ function getEldTerm(language: string, evidence: Evidence): number {
   if (!eldLanguages.has(language)) return 2 * reliability - 1;
   const bestScore = Math.max(0, ...eldScores.values());
   const distance = bestScore - (eldScores.get(language) ?? 0);
-  return -ELD_WEIGHT * reliability * distance;
+  return -ELD_WEIGHT * reliability * Math.min(distance, MAX_ELD_DISTANCE);
 }
 
 function getScore(language: string, evidence: Evidence): number {

@@ -1,9 +1,13 @@
-import { EMOJI, removeSpans } from './protectedSpans';
+import { removeSpans } from './protectedSpans';
+import { EMOJI } from './spanPatterns';
 
 const BULLET = String.raw`(?<!\S)[-*•·–—>#]+(?=\s)`;
-const GAP_PATTERN = new RegExp(String.raw`(?:\s|${EMOJI}|${BULLET})+`, 'gu');
+const GAP_PATTERN = new RegExp(
+  String.raw`(?:[\s\x85]|${EMOJI}|${BULLET})+`,
+  'gu',
+);
 const EMOJI_PATTERN = new RegExp(EMOJI, 'u');
-const LINE_BREAK_OR_TAB = /[\t-\r\u2028\u2029]/;
+const LINE_BREAK_OR_TAB = /[\t-\r\x85\u2028\u2029]/;
 const SENTENCE_END = /\p{Sentence_Terminal}/u;
 
 /** A text, taken apart into what engines translate and what lies between. */
@@ -14,7 +18,7 @@ export interface Layout {
   assemble(translations: readonly string[]): string;
 }
 
-export function hasWords(text: string): boolean {
+function hasWords(text: string): boolean {
   return /\p{L}/u.test(removeSpans(text));
 }
 

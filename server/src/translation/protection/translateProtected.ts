@@ -4,6 +4,7 @@ import {
   type DividedLine,
   divideLine,
   insertPlaceholders,
+  joinLine,
   restoreSpans,
 } from './protectedSpans';
 
@@ -29,14 +30,11 @@ async function translateBetweenSpans(
 ): Promise<string[]> {
   if (lines.length === 0) return [];
   // Fragments hold no line break, so each becomes one line of a single text.
-  const layout = parseLayout(lines.flatMap(line => line.words).join('\n'));
+  const layout = parseLayout(lines.flatMap(line => line.fragments).join('\n'));
   const translations = await translateLines(layout.lines);
-  const fragments = layout.assemble(translations).split('\n');
-  return lines.map(({ words, spans }) =>
-    fragments
-      .splice(0, words.length)
-      .map((fragment, index) => fragment + (spans[index] ?? ''))
-      .join(''),
+  const remaining = layout.assemble(translations).split('\n');
+  return lines.map(({ fragments, spans }) =>
+    joinLine({ fragments: remaining.splice(0, fragments.length), spans }),
   );
 }
 
@@ -55,37 +53,27 @@ export async function translateProtected(
     lines.map(line => divideLine(line)),
     translateLines,
   );
-  const results = lines.map((line, index) => ({
-    line,
-    translation: translations[index],
-  }));
+  const withLostSpans = lines.filter((_line, index) => !translations[index]);
+  const withLostNumbers = lines.filter((line, index) => {
+    const translation = translations[index];
+    return translation && findMissingNumbers(line, translation).length > 0;
+  });
 
-  const withLostSpans = results.filter(
-    ({ translation }) => translation === undefined,
-  );
-  const withLostNumbers = results.filter(
-    ({ line, translation }) =>
-      translation !== undefined &&
-      findMissingNumbers(line, translation).length > 0,
-  );
-  const retranslations = await Promise.all([
+  const [withSpans, withNumbers] = await Promise.all([
     translateBetweenSpans(
-      withLostSpans.map(({ line }) => divideLine(line)),
+      withLostSpans.map(line => divideLine(line)),
       translateLines,
     ),
     translateWithPlaceholders(
-      withLostNumbers.map(({ line }) =>
-        divideLine(line, { protectNumbers: true }),
-      ),
+      withLostNumbers.map(line => divideLine(line, { protectNumbers: true })),
       translateLines,
     ),
-  ]).then(batches => batches.flat());
-
-  for (const [index, result] of [
-    ...withLostSpans,
-    ...withLostNumbers,
-  ].entries()) {
-    result.translation = retranslations[index] ?? result.translation;
-  }
-  return results.map(({ line, translation }) => translation ?? line);
+  ]);
+  return lines.map(
+    (line, index) =>
+      withSpans[withLostSpans.indexOf(line)] ??
+      withNumbers[withLostNumbers.indexOf(line)] ??
+      translations[index] ??
+      line,
+  );
 }

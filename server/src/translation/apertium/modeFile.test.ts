@@ -1,0 +1,23 @@
+import { describe, expect, it } from 'vitest';
+import { parseModeFile } from './modeFile';
+
+describe('parseModeFile', () => {
+  it('divides a mode at its tagger and makes each stage flush on NUL', () => {
+    const stages = parseModeFile(
+      "lt-proc '/my data/a.bin' | apertium-tagger -g $2 'a.prob' | lt-proc $1 'b.bin'\n",
+    );
+
+    expect(stages).toEqual({
+      analysis: [
+        { program: 'lt-proc', programArguments: ['-z', '/my data/a.bin'] },
+      ],
+      tagger: {
+        program: 'apertium-tagger',
+        programArguments: ['-z', '-g', 'a.prob'],
+      },
+      generation: [
+        { program: 'lt-proc', programArguments: ['-z', '-n', 'b.bin'] },
+      ],
+    });
+  });
+});
