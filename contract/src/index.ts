@@ -1,3 +1,4 @@
+export * from './encodeWav';
 export * from './errors';
 export * from './languages';
 export * from './limits';

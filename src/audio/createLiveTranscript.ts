@@ -1,6 +1,6 @@
+import { encodeWav } from '@tolka/contract';
 import type { PcmBuffer } from './AudioInput';
 import { createSegmenter } from './createSegmenter';
-import { encodeWav } from './encodeWav';
 import { joinTranscripts } from './joinTranscripts';
 import { getDurationMs } from './pcm';
 

@@ -1,9 +1,9 @@
+import { encodeWav } from '@tolka/contract';
 import { z } from 'zod';
 import { BoundedQueue } from '../../runtime/BoundedQueue';
 import { ServiceError } from '../../ServiceError';
-import type { SpeechEngine } from '../SpeechEngine';
+import { ENGINE_SAMPLE_RATE, type SpeechEngine } from '../SpeechEngine';
 import { cleanTranscript } from './cleanTranscript';
-import { createWavBlob } from './createWavBlob';
 import { WHISPER_CODE_BY_LANGUAGE } from './whisperLanguages';
 
 /** whisper-server reports some errors as HTTP 200 with `{error}`. */
@@ -57,10 +57,11 @@ export function createWhisperEngine(url: string): SpeechEngine {
     supportsLanguage: language => WHISPER_CODE_BY_LANGUAGE.has(language),
 
     async transcribe(samples, language, signal) {
+      const wav = encodeWav({ samples, sampleRate: ENGINE_SAMPLE_RATE });
       // After a failure the server keeps that request's fields as its defaults,
       // so every request sets the same ones.
       const form = new FormData();
-      form.set('file', createWavBlob(samples), 'speech.wav');
+      form.set('file', new Blob([wav], { type: 'audio/wav' }), 'speech.wav');
       form.set('language', WHISPER_CODE_BY_LANGUAGE.get(language));
       form.set('response_format', 'json');
       const text = await queue.run(

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { expect, it } from 'vitest';
 import { encodeWav } from './encodeWav';
 
 it('writes the canonical header of 16-bit mono PCM', () => {

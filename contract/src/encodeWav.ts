@@ -1,16 +1,19 @@
-import type { PcmBuffer } from './AudioInput';
-
 const HEADER_BYTES = 44;
 const FORMAT_CHUNK_BYTES = 16;
 const PCM_FORMAT = 1;
 const CHANNEL_COUNT = 1;
 const BYTES_PER_SAMPLE = 2;
 
+interface MonoAudio {
+  samples: Int16Array;
+  sampleRate: number;
+}
+
 /** Encodes a 16-bit mono WAV file. */
 export function encodeWav({
   samples,
   sampleRate,
-}: PcmBuffer): Uint8Array<ArrayBuffer> {
+}: MonoAudio): Uint8Array<ArrayBuffer> {
   const wav = new Uint8Array(HEADER_BYTES + samples.byteLength);
   const header = new DataView(wav.buffer);
   const writeAscii = (offset: number, text: string): void =>
@@ -31,7 +34,7 @@ export function encodeWav({
   header.setUint16(34, BYTES_PER_SAMPLE * 8, true);
   writeAscii(36, 'data');
   header.setUint32(40, samples.byteLength, true);
-  // Android and iOS are little-endian, as WAV is.
+  // Every platform of the app and the server is little-endian, as WAV is.
   new Int16Array(wav.buffer, HEADER_BYTES).set(samples);
   return wav;
 }
