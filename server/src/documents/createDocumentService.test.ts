@@ -1,4 +1,4 @@
-import { MAX_DOCUMENT_TEXT_LENGTH } from '@tolka/contract';
+import { MAX_DOCUMENT_TEXT_LENGTH, MAX_UPLOAD_BYTES } from '@tolka/contract';
 import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import sharp from 'sharp';
@@ -57,6 +57,12 @@ describe('a text file', () => {
     },
   );
 
+  it('loses its terminal colour codes', async () => {
+    expect(await extractText('Status: \u001b[32mopen\u001b[0m')).toBe(
+      'Status: open',
+    );
+  });
+
   it('may be empty', async () => {
     expect(await extractText('')).toBe('');
   });
@@ -106,7 +112,12 @@ describe('the length limit', () => {
     expect(await extractText(text)).toBe(text);
   });
 
-  it('refuses one character more', async () => {
+  it('refuses a text file of the largest upload size', async () => {
+    const text = 'word '.repeat(MAX_UPLOAD_BYTES / 5);
+    expect(await getErrorCode(text)).toBe('text_too_long');
+  });
+
+  it('refuses a text that is one character longer', async () => {
     const text = `${'a'.repeat(MAX_DOCUMENT_TEXT_LENGTH - 1)}\nb`;
     expect(await getErrorCode(text)).toBe('text_too_long');
   });

@@ -8,11 +8,19 @@ const INVISIBLE_CHARACTERS = /(?!\s)\p{Cc}|[\u00ad\ufeff\p{Bidi_Control}]/gu;
 /** Tabs separate fields and no-break spaces join words, so both are kept. */
 const COLLAPSIBLE_WHITESPACE = /[^\S\t\u00a0\u202f]+/g;
 
+/** Leaves room for the whitespace that formatting removes. */
+const MAX_RAW_TEXT_LENGTH = 10 * MAX_DOCUMENT_TEXT_LENGTH;
+
 export function createTextTooLongError(): ServiceError {
   return new ServiceError(
     'text_too_long',
     `text length exceeds MAX_DOCUMENT_TEXT_LENGTH (${MAX_DOCUMENT_TEXT_LENGTH})`,
   );
+}
+
+/** Refuses, without the cost of formatting, text far over the limit. */
+export function assertRawTextLength(rawText: string): void {
+  if (rawText.length > MAX_RAW_TEXT_LENGTH) throw createTextTooLongError();
 }
 
 function formatParagraph(paragraph: string): string {
@@ -32,6 +40,7 @@ export function formatParagraphs(paragraphs: Iterable<string>): string[] {
   const lines: string[] = [];
   let characterCount = 0;
   for (const paragraph of paragraphs) {
+    assertRawTextLength(paragraph);
     const line = formatParagraph(paragraph);
     if (line === '') continue;
     lines.push(line);

@@ -12,6 +12,10 @@ const MIN_SPACE_WIDTH_EM = 0.07;
 /** Wider gaps separate table cells or columns. */
 const MAX_SPACE_WIDTH_EM = 2.5;
 
+export function getHeight({ top, bottom }: Box): number {
+  return bottom - top;
+}
+
 export function getEnclosingBox(boxes: readonly Box[]): Box {
   return {
     left: Math.min(...boxes.map(box => box.left)),
@@ -29,12 +33,12 @@ export function isSeparatedBySpace(first: Box, second: Box): boolean {
     second.top - first.bottom,
     first.top - second.bottom,
   );
-  const height = Math.min(first.bottom - first.top, second.bottom - second.top);
+  const height = Math.min(getHeight(first), getHeight(second));
   return gap > MIN_SPACE_WIDTH_EM * height;
 }
 
 export function isSameLine(first: Box, second: Box): boolean {
-  const height = Math.min(first.bottom - first.top, second.bottom - second.top);
+  const height = Math.min(getHeight(first), getHeight(second));
   const sharedHeight =
     Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
   const gap = Math.max(second.left - first.right, first.left - second.right);

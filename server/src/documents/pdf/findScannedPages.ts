@@ -17,6 +17,18 @@ function isScanned(page: PageLayout, images: readonly PdfImage[]): boolean {
   return imageArea > minCoverage * page.area;
 }
 
+/** A stamp is the same on each page but for its digits; slide titles are not. */
+function haveDifferentText(pages: readonly PageLayout[]): boolean {
+  const pageTexts = pages.map(({ lines }) =>
+    lines
+      .flat()
+      .map(word => word.text)
+      .join('')
+      .replace(/\P{L}/gu, ''),
+  );
+  return new Set(pageTexts.filter(text => text !== '')).size > 1;
+}
+
 /**
  * Saves a short PDF the start of `pdfimages`. The dictionary of an image object
  * is never compressed; an inline image has none, so a PDF without text passes.
@@ -40,12 +52,13 @@ export async function findScannedPages(
   if (sparsePages.length === 0 || !mayContainImages(file, pages)) return [];
 
   const images = await listImages(runParser);
-  const pageNumbers = sparsePages
-    .filter(page => isScanned(page, images))
-    .map(page => page.pageNumber);
+  const imagePages = sparsePages.filter(page => isScanned(page, images));
+  const pageNumbers = imagePages.map(page => page.pageNumber);
   if (pageNumbers.length > MAX_SCANNED_PAGE_COUNT) {
-    // Among more pages of text, these are illustrations.
-    if (pageNumbers.length < pages.length - sparsePages.length) return [];
+    const textPageCount = pages.length - sparsePages.length;
+    const areIllustrations =
+      imagePages.length < textPageCount || haveDifferentText(imagePages);
+    if (areIllustrations) return [];
     throw new ServiceError(
       'scan_too_long',
       `${pageNumbers.length} scanned pages exceed MAX_SCANNED_PAGE_COUNT (${MAX_SCANNED_PAGE_COUNT})`,

@@ -38,16 +38,16 @@ function isBelow(line: TextLine, nextLine: TextLine): boolean {
   return nextLine.top - line.top > line.fontHeight / 2;
 }
 
-function hasParagraphGap({ line, nextLine, column }: LinePair): boolean {
+/** Whether the next line is set off by a gap above it or by an indent. */
+function startsNewBlock({ line, nextLine, column }: LinePair): boolean {
   const pitches = column.flatMap((current, index) => {
     const next = column[index + 1];
     return next && isBelow(current, next) ? next.top - current.top : [];
   });
-  const maxPitch = Math.min(
-    MAX_LINE_PITCH_EM * line.fontHeight,
-    MAX_PITCH_RATIO * Math.min(...pitches),
+  return (
+    nextLine.top - line.top > MAX_PITCH_RATIO * Math.min(...pitches) ||
+    nextLine.left - line.left > MIN_INDENT_EM * line.fontHeight
   );
-  return nextLine.top - line.top > maxPitch;
 }
 
 /** Whether the next line's first word had no room at the end of the line. */
@@ -70,21 +70,15 @@ function endsRow({ line, nextLine }: LinePair): boolean {
 
 function continuesParagraph(pair: LinePair): boolean {
   const { line, nextLine, isSameColumn } = pair;
-  if (
-    line.right - line.left < MIN_WRAPPED_WIDTH_EM * line.fontHeight ||
-    !hasSameFontHeight(line, nextLine) ||
-    startsListItem(nextLine.text) ||
-    endsRow(pair)
-  ) {
-    return false;
-  }
-  if (!isSameColumn) return !endsSentence(line.text) && isLineFull(pair);
-  if (hasParagraphGap(pair)) return false;
-  if (continuesSentence(line.text, nextLine.text)) return true;
-
-  const isIndented =
-    nextLine.left - line.left > MIN_INDENT_EM * line.fontHeight;
-  return isLineFull(pair) && !(isIndented && endsSentence(line.text));
+  const isNarrow =
+    line.right - line.left < MIN_WRAPPED_WIDTH_EM * line.fontHeight;
+  const isDistant =
+    nextLine.top - line.top > MAX_LINE_PITCH_EM * line.fontHeight;
+  if (isNarrow || (isSameColumn && isDistant)) return false;
+  if (startsListItem(nextLine.text) || endsRow(pair)) return false;
+  if (isSameColumn && continuesSentence(line.text, nextLine.text)) return true;
+  if (!hasSameFontHeight(line, nextLine) || !isLineFull(pair)) return false;
+  return !endsSentence(line.text) || (isSameColumn && !startsNewBlock(pair));
 }
 
 function isWrapped(

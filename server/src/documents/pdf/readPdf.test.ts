@@ -23,6 +23,13 @@ const scan = await sharp({
   .toBuffer();
 const scannedPage = createScannedPage(scan);
 
+function createCaptionedScan(caption: string): PdfPage {
+  return document => {
+    scannedPage(document);
+    document.text(caption);
+  };
+}
+
 async function extractParagraphs(...pages: PdfPage[]) {
   return (await extractText(await createPdf(pages))).split('\n');
 }
@@ -52,6 +59,16 @@ describe('wrapped lines', () => {
     ];
     expect(await extractParagraphs(createLinesPage(lines))).toEqual([
       lines.join(' '),
+    ]);
+  });
+
+  it('continue before a capital where the spacing changes', async () => {
+    const start =
+      'Die Gäste werden gebeten, das Zimmer bis elf Uhr zu verlassen und den';
+    const lines = [start, '', 'Schlüssel abzugeben.', 'Danke.'];
+    expect(await extractParagraphs(createLinesPage(lines))).toEqual([
+      `${start} Schlüssel abzugeben.`,
+      'Danke.',
     ]);
   });
 
@@ -143,10 +160,7 @@ describe('a scan', () => {
   });
 
   it("is recognized under a scanner app's stamp", async () => {
-    const stampedPage: PdfPage = document => {
-      scannedPage(document);
-      document.text('Scanned with a phone');
-    };
+    const stampedPage = createCaptionedScan('Scanned with a phone');
     expect(await extractParagraphs(stampedPage)).toEqual(['Scanned text']);
   });
 
@@ -163,6 +177,13 @@ describe('a scan', () => {
       ...Array(3).fill(scannedPage),
     );
     expect(paragraphs).toEqual(Array(4).fill(PARAGRAPHS).flat());
+  });
+
+  it('is not seen in slides with a picture behind their titles', async () => {
+    const titles = ['Spring', 'Summer', 'Autumn'];
+    expect(await extractParagraphs(...titles.map(createCaptionedScan))).toEqual(
+      titles,
+    );
   });
 
   it('is not seen in blank pages', async () => {

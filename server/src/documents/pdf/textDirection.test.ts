@@ -17,3 +17,9 @@ it('reverses only the right-to-left words of a left-to-right line', () => {
     convertToLogicalOrder(`They say ${reverseText('בוקר טוב')} each morning`),
   ).toBe('They say בוקר טוב each morning');
 });
+
+it('restores the order of a lam-alef ligature after the article', () => {
+  expect(convertToLogicalOrder(reverseText('الطابق األول'))).toBe(
+    'الطابق الأول',
+  );
+});

@@ -1,6 +1,7 @@
 import {
   type Box,
   getEnclosingBox,
+  getHeight,
   isSameLine,
   isSeparatedBySpace,
 } from './Box';
@@ -42,11 +43,12 @@ function mergeAdjacentWords(fragments: readonly Word[]): Word[] {
 function createTextLine(fragments: Word[], isMirrored: boolean): TextLine[] {
   const words = mergeAdjacentWords(fragments);
   const firstWord = words.at(isMirrored ? -1 : 0);
-  if (!firstWord) return [];
-  const longestFragment = fragments.reduce((longest, fragment) =>
-    fragment.text.length > longest.text.length ? fragment : longest,
-  );
-  const { top, bottom } = longestFragment;
+  // The median is unaffected by a superscript or a word in another font.
+  const medianFragment = fragments
+    .toSorted((first, second) => getHeight(first) - getHeight(second))
+    .at(fragments.length / 2);
+  if (!firstWord || !medianFragment) return [];
+  const { top, bottom } = medianFragment;
   const { left, right } = getEnclosingBox(words);
   const fontHeight = bottom - top;
   return [

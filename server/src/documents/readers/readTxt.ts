@@ -1,8 +1,10 @@
+import { stripVTControlCharacters } from 'node:util';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { computedMIMEType } from 'whatwg-mimetype';
 import { ServiceError } from '../../ServiceError';
+import { assertRawTextLength } from '../formatParagraphs';
 import { continuesSentence } from '../lineBreaks';
 
 /** The encodings that jschardet and iconv-lite name differently. */
@@ -16,6 +18,7 @@ const ICONV_NAME_BY_ENCODING = new Map([
 const SNIFFED_SECTION_COUNT = 4;
 const NON_TEXT_SUBTYPES = ['html', 'xml', 'pdf', 'octet-stream'];
 
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 /** Editors and mail programs wrap at 60 to 100 columns; other breaks are meant. */
 const MIN_WRAPPED_LINE_LENGTH = 50;
 const MAX_WRAPPED_LINE_LENGTH = 100;
@@ -60,5 +63,6 @@ function* joinWrappedLines(lines: readonly string[]): Generator<string> {
 export async function readTxt(file: Buffer): Promise<Iterable<string>> {
   const text = decodeText(file);
   await assertPlainText(text);
-  return joinWrappedLines(text.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/));
+  assertRawTextLength(text);
+  return joinWrappedLines(stripVTControlCharacters(text).split(LINE_BREAK));
 }
