@@ -74,7 +74,7 @@ export async function createOcrService(): Promise<OcrService> {
 
   return {
     engineStatuses: [status],
-    async recognizeText(image, language, signal) {
+    async recognizeText(file, language, signal) {
       if (!status.isAvailable) {
         throw new ServiceError(
           'engine_unavailable',
@@ -86,7 +86,7 @@ export async function createOcrService(): Promise<OcrService> {
         const message = `no Tesseract model is installed for ${language} or its script`;
         throw new ServiceError('unsupported_language', message, language);
       }
-      return enqueueJob({ image, models }, signal);
+      return enqueueJob({ file, language, models }, signal);
     },
     async close() {
       isClosed = true;

@@ -5,10 +5,10 @@ import type { OcrJob, OcrJobResult } from './workerProtocol';
 
 const paddleOcrPromise = PaddleOcr.load();
 
-async function runJob({ image, models }: OcrJob): Promise<OcrJobResult> {
+async function runJob(job: OcrJob): Promise<OcrJobResult> {
   try {
     return {
-      response: await recognizeImage(image, models, await paddleOcrPromise),
+      response: await recognizeImage(job, await paddleOcrPromise),
     };
   } catch (error) {
     if (error instanceof ServiceError) {

@@ -10,5 +10,6 @@ export function maxBy<Item>(
   items: readonly Item[],
   getScore: (item: Item) => number,
 ): Item | undefined {
-  return items.toSorted((left, right) => getScore(right) - getScore(left))[0];
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
 }

@@ -2,7 +2,9 @@ import type { ErrorCode, OcrResponse } from '@tolka/contract';
 import type { TesseractModel } from './recognition/tesseractModels';
 
 export interface OcrJob {
-  image: Buffer;
+  file: Buffer;
+  /** A canonical language code or `AUTO_DETECT`. */
+  language: string;
   /** The models that may be used; the worker picks among them. */
   models: readonly TesseractModel[];
 }

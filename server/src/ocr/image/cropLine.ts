@@ -1,5 +1,5 @@
 import { type Box, getCorners } from '../geometry';
-import type { RgbImage, Size } from './decodeImage';
+import type { RgbImage, Size } from './RgbImage';
 
 /** The input height of PP-OCR's recognition and orientation models. */
 export const LINE_HEIGHT = 48;

@@ -1,19 +1,10 @@
 import { MAX_IMAGE_PIXELS } from '@tolka/contract';
 import sharp from 'sharp';
 import { ServiceError } from '../../ServiceError';
+import { readRgbImage, type RgbImage, type Size } from './RgbImage';
 
 /** Holds an A4 page at 200 dpi. */
 const MAX_WORKING_SIDE = 2_400;
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** Interleaved 8-bit RGB pixels, row by row. */
-export interface RgbImage extends Size {
-  pixels: Uint8Array;
-}
 
 export interface DecodedImage {
   /** EXIF-oriented and at most `MAX_WORKING_SIDE` pixels a side. */
@@ -43,18 +34,16 @@ async function decodeWithinLimit(file: Buffer): Promise<DecodedImage> {
       `image size ${width}x${height} exceeds MAX_IMAGE_PIXELS (${MAX_IMAGE_PIXELS})`,
     );
   }
-  const { data, info } = await decoder
+  const pipeline = decoder
     .autoOrient()
     .resize(MAX_WORKING_SIDE, MAX_WORKING_SIDE, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+    .toColourspace('srgb');
   return {
-    image: { pixels: data, width: info.width, height: info.height },
+    image: await readRgbImage(pipeline),
     originalSize: { width, height },
   };
 }
@@ -67,17 +56,4 @@ export async function decodeImage(file: Buffer): Promise<DecodedImage> {
     const message = 'body is not a valid JPEG, PNG or WebP image';
     throw new ServiceError('unreadable_file', message);
   }
-}
-
-export async function resizeImage(
-  { pixels, width, height }: RgbImage,
-  size: Size,
-): Promise<RgbImage> {
-  const resizedPixels = await sharp(pixels, {
-    raw: { width, height, channels: 3 },
-  })
-    .resize({ ...size, fit: 'fill' })
-    .raw()
-    .toBuffer();
-  return { ...size, pixels: resizedPixels };
 }

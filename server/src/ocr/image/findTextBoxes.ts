@@ -1,7 +1,7 @@
 import type { Point } from '@tolka/contract';
 import { type Box, enclosePoints, flipBox } from '../geometry';
 import { sumBy } from '../statistics';
-import type { Size } from './decodeImage';
+import type { Size } from './RgbImage';
 
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_REGION_PROBABILITY = 0.6;

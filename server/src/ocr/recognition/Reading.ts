@@ -4,3 +4,5 @@ export interface Reading {
   /** From 0 to 1. */
   confidence: number;
 }
+
+export const EMPTY_READING: Reading = { text: '', confidence: 0 };

@@ -8,64 +8,42 @@ import { flipTextLine, type TextLine } from './TextLine';
 
 /** Bounds the memory of the Tesseract processes that run at once. */
 const MAX_PARALLEL_PROBES = 4;
-const CONCLUSIVE_CONFIDENCE = 0.87;
+const CONCLUSIVE_CONFIDENCE = 0.8;
 const MIN_CONCLUSIVE_LETTER_COUNT = 4;
+const MIN_LETTER_COUNT = 2;
+const MIN_GAIN = 0.05;
 /** Most photos are upright, so the other orientation must be clearly better. */
 const FLIPPED_SCORE_FACTOR = 0.9;
 
-/** Scripts that can be mistaken for each other are probed together. */
+/** Scripts that a model can mistake for each other are in the same group. */
 const SCRIPT_GROUPS: readonly (readonly string[])[] = [
   ['Arab', 'Deva', 'Thai', 'Kore'],
-  ['Cyrl', 'Grek', 'Hebr'],
+  ['Cyrl', 'Grek', 'Hebr', 'Latn'],
   HAN_SCRIPTS,
-  ['Latn'],
 ];
 
 export interface ProbeResult {
   model: TesseractModel;
   isFlipped: boolean;
-  /** The mean confidence over the samples, from 0 to 1. */
-  score: number;
-  isConclusive: boolean;
+  /** The samples that the model read in its own script. */
+  matches: { sample: TextLine; reading: Reading }[];
 }
 
-export interface ProbeOptions {
-  /** This script's group is probed first. */
-  likelyScript?: string;
-  includesFlipped: boolean;
-}
-
-function groupModels(
-  models: readonly TesseractModel[],
-  likelyScript?: string,
-): TesseractModel[][] {
-  const groups = [
+function groupModels(models: readonly TesseractModel[]): TesseractModel[][] {
+  return [
     ...SCRIPT_GROUPS.map(scripts =>
       models.filter(model => scripts.includes(model.script)),
     ),
     models.filter(model => !SCRIPT_GROUPS.flat().includes(model.script)),
   ];
-  const getRank = (group: TesseractModel[]): number =>
-    group.some(model => model.script === likelyScript) ? 0 : 1;
-  return groups.toSorted((left, right) => getRank(left) - getRank(right));
 }
 
-function scoreReadings(
-  readings: readonly Reading[],
-  script: string,
-): Pick<ProbeResult, 'score' | 'isConclusive'> {
-  // Every script model also reads English, which says nothing about its script.
-  const ownReadings = readings.filter(
-    ({ text }) => countScriptLetters(text, script) > countLetters(text) / 2,
+/** Every script model also reads English, which says nothing about its script. */
+function isInScript({ text }: Reading, script: string): boolean {
+  return (
+    countScriptLetters(text, script) >=
+    Math.max(MIN_LETTER_COUNT, countLetters(text) / 2)
   );
-  return {
-    score: sumBy(ownReadings, reading => reading.confidence) / readings.length,
-    isConclusive: ownReadings.some(
-      ({ text, confidence }) =>
-        confidence >= CONCLUSIVE_CONFIDENCE &&
-        countLetters(text) >= MIN_CONCLUSIVE_LETTER_COUNT,
-    ),
-  };
 }
 
 async function probeModel(
@@ -80,36 +58,50 @@ async function probeModel(
     lines.map(line => line.image),
     model,
   );
-  const upright = scoreReadings(
-    readings.slice(0, samples.length),
-    model.script,
-  );
-  if (!includesFlipped) return [{ ...upright, model, isFlipped: false }];
-  const flipped = scoreReadings(readings.slice(samples.length), model.script);
-  return [
-    { ...upright, model, isFlipped: false },
-    { ...flipped, model, isFlipped: true },
-  ];
+  return (includesFlipped ? [false, true] : [false]).map(isFlipped => {
+    const offset = isFlipped ? samples.length : 0;
+    const matches = samples
+      .map((sample, index) => ({ sample, reading: readings[offset + index]! }))
+      .filter(({ reading }) => isInScript(reading, model.script));
+    return { model, isFlipped, matches };
+  });
 }
 
-/** Finds the model and orientation that read `samples` best. */
+/** Sums how much more certain the probe is than the samples' earlier readings. */
+function getGain({ matches, isFlipped }: ProbeResult): number {
+  const factor = isFlipped ? FLIPPED_SCORE_FACTOR : 1;
+  // Squares keep several poor readings from outweighing a good one.
+  return sumBy(
+    matches,
+    ({ sample, reading }) =>
+      (factor * reading.confidence) ** 2 -
+      sample.tesseractReading.confidence ** 2,
+  );
+}
+
+function isConclusive({ matches }: ProbeResult): boolean {
+  return matches.some(
+    ({ reading }) =>
+      reading.confidence >= CONCLUSIVE_CONFIDENCE &&
+      countLetters(reading.text) >= MIN_CONCLUSIVE_LETTER_COUNT,
+  );
+}
+
+/** Finds the model and orientation that most improve the readings of `samples`. */
 export async function probeModels(
   samples: readonly TextLine[],
   models: readonly TesseractModel[],
-  { likelyScript, includesFlipped }: ProbeOptions,
+  { includesFlipped }: { includesFlipped: boolean },
 ): Promise<ProbeResult | undefined> {
   const queue = new PQueue({ concurrency: MAX_PARALLEL_PROBES });
-  const results: ProbeResult[] = [];
-  let bestResult: ProbeResult | undefined;
-  for (const group of groupModels(models, likelyScript)) {
+  const improvements: ProbeResult[] = [];
+  for (const group of groupModels(models)) {
     const probes = group.map(
       model => () => probeModel(samples, model, includesFlipped),
     );
-    results.push(...(await queue.addAll(probes)).flat());
-    bestResult = maxBy(results, ({ score, isFlipped }) =>
-      isFlipped ? score * FLIPPED_SCORE_FACTOR : score,
-    );
-    if (bestResult?.isConclusive) break;
+    const results = (await queue.addAll(probes)).flat();
+    improvements.push(...results.filter(result => getGain(result) > MIN_GAIN));
+    if (improvements.some(isConclusive)) break;
   }
-  return bestResult;
+  return maxBy(improvements, getGain);
 }

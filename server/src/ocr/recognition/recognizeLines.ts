@@ -1,9 +1,16 @@
 import type { Box } from '../geometry';
-import type { RgbImage } from '../image/decodeImage';
-import { countScriptLetters, HAN_SCRIPTS } from '../scripts';
+import type { RgbImage } from '../image/RgbImage';
+import type { TextBox } from '../layout/TextBox';
 import { sumBy } from '../statistics';
+import {
+  getBestReading,
+  isNonLatinText,
+  isScriptKnown,
+} from './compareReadings';
+import { guessPage } from './guessPage';
 import type { PaddleOcr } from './PaddleOcr';
 import { probeModels } from './probeModels';
+import type { Reading } from './Reading';
 import { readLines } from './readLines';
 import type { TesseractModel } from './tesseractModels';
 import {
@@ -13,66 +20,29 @@ import {
   type TextLine,
 } from './TextLine';
 
-/** A bilingual sign needs a second script. */
-const MAX_PROBE_COUNT = 2;
-const READ_CONFIDENCE = 0.75;
-const MIN_UNREAD_SHARE = 0.15;
-const MIN_UNREAD_SHARE_TO_FLIP = 0.5;
-const MIN_PROBE_SCORE = 0.2;
+const MIN_PAGE_CONFIDENCE = 0.6;
+const MIN_UNKNOWN_SHARE = 0.15;
+/** Text that reads as fair Latin can only be in one of these scripts. */
+const LATIN_LOOKALIKE_SCRIPTS = ['Latn', 'Cyrl', 'Grek'];
+const MIN_LOOKALIKE_CONFIDENCE = 0.6;
+
 const MIN_TEXT_CONFIDENCE = 0.4;
 /** Icons and textures are often read as one or two characters. */
 const MIN_SHORT_TEXT_CONFIDENCE = 0.7;
 const MAX_SHORT_TEXT_LENGTH = 2;
 
-/** The scripts for which PP-OCR's orientation model is better than chance. */
-const ORIENTABLE_SCRIPTS = ['Latn', ...HAN_SCRIPTS];
-
-interface FirstGuess {
-  script?: string;
-  isUpsideDown: boolean;
+function getTotalWidth(lines: readonly TextLine[]): number {
+  return sumBy(lines, line => line.box.width);
 }
 
-/** PP-OCR recognises Latin and Han, which saves probing the other scripts. */
-async function guessScript(
-  samples: readonly TextLine[],
-  paddleOcr: PaddleOcr,
-): Promise<string | undefined> {
-  const readings = await Promise.all(
-    samples.map(({ image }) => paddleOcr.readLine(image)),
+function getMeanConfidence(lines: readonly TextLine[]): number {
+  return (
+    sumBy(lines, line => getBestReading(line).confidence * line.box.width) /
+    getTotalWidth(lines)
   );
-  const hanCount = sumBy(readings, ({ text }) =>
-    countScriptLetters(text, 'Hans'),
-  );
-  if (hanCount > samples.length) return 'Hans';
-  const latinReadings = readings.filter(
-    ({ text, confidence }) =>
-      confidence >= READ_CONFIDENCE && countScriptLetters(text, 'Latn') > 2,
-  );
-  return latinReadings.length > 0 ? 'Latn' : undefined;
 }
 
-async function guessScriptAndOrientation(
-  samples: readonly TextLine[],
-  knownScript: string | undefined,
-  paddleOcr: PaddleOcr,
-): Promise<FirstGuess> {
-  const probabilities = await Promise.all(
-    samples.map(({ image }) => paddleOcr.getUpsideDownProbability(image)),
-  );
-  const isUpsideDown =
-    sumBy(probabilities, value => value) > samples.length / 2;
-  const script =
-    knownScript ??
-    (await guessScript(
-      isUpsideDown ? samples.map(flipTextLine) : samples,
-      paddleOcr,
-    ));
-  const isOrientable =
-    script !== undefined && ORIENTABLE_SCRIPTS.includes(script);
-  return { script, isUpsideDown: isUpsideDown && isOrientable };
-}
-
-function isLegible({ text, confidence }: TextLine): boolean {
+function isLegible({ text, confidence }: Reading): boolean {
   const characterCount = text.match(/[\p{Letter}\p{Number}]/gu)?.length ?? 0;
   if (characterCount === 0) return false;
   return characterCount > MAX_SHORT_TEXT_LENGTH
@@ -80,64 +50,63 @@ function isLegible({ text, confidence }: TextLine): boolean {
     : confidence >= MIN_SHORT_TEXT_CONFIDENCE;
 }
 
-function getTotalWidth(lines: readonly TextLine[]): number {
-  return sumBy(lines, line => line.box.width);
+/** Looks for the other script of a bilingual sign, or for a better Latin lookalike. */
+async function findSecondModel(
+  lines: readonly TextLine[],
+  models: readonly TesseractModel[],
+): Promise<TesseractModel | undefined> {
+  const unknownLines = lines.filter(line => !isScriptKnown(line));
+  if (getTotalWidth(unknownLines) < MIN_UNKNOWN_SHARE * getTotalWidth(lines))
+    return undefined;
+  const samples = selectSamples(unknownLines);
+  const looksLatin = samples.every(
+    line => getBestReading(line).confidence >= MIN_LOOKALIKE_CONFIDENCE,
+  );
+  const candidates = models.filter(
+    ({ script }) => !looksLatin || LATIN_LOOKALIKE_SCRIPTS.includes(script),
+  );
+  return (await probeModels(samples, candidates, { includesFlipped: false }))
+    ?.model;
 }
 
-/**
- * Reads the text in `boxes` and turns the boxes upright. It reads with a first
- * guess of the model, then probes `models` on the lines that stay unread.
- */
+/** Reads the text in `boxes` with the best of `models`, and turns the boxes upright. */
 export async function recognizeLines(
   photo: RgbImage,
   boxes: readonly Box[],
   models: readonly TesseractModel[],
   paddleOcr: PaddleOcr,
-): Promise<TextLine[]> {
+): Promise<TextBox[]> {
+  if (boxes.length === 0) return [];
   let lines = boxes.map(box => createTextLine(photo, box));
-  if (lines.length === 0) return [];
-
-  const onlyModel = models.length === 1 ? models[0] : undefined;
-  const guess = await guessScriptAndOrientation(
-    selectSamples(photo, lines),
-    onlyModel?.script,
-    paddleOcr,
-  );
-  if (guess.isUpsideDown) lines = lines.map(flipTextLine);
-
-  // A guess of Han does not tell Simplified, Traditional and Japanese apart.
-  const firstModel =
-    onlyModel ??
-    models.find(({ script }) => script === 'Latn' && guess.script === script);
-  if (firstModel) lines = await readLines(lines, firstModel, paddleOcr);
-
-  const usedModels = new Set([firstModel]);
-  for (let probeCount = 0; probeCount < MAX_PROBE_COUNT; probeCount++) {
-    const unreadLines = lines.filter(line => line.confidence < READ_CONFIDENCE);
-    const unreadShare = getTotalWidth(unreadLines) / getTotalWidth(lines);
-    if (unreadShare < MIN_UNREAD_SHARE) break;
-
-    const includesFlipped =
-      probeCount === 0 && unreadShare > MIN_UNREAD_SHARE_TO_FLIP;
-    const match = await probeModels(
-      selectSamples(photo, unreadLines),
-      models.filter(model => includesFlipped || !usedModels.has(model)),
-      { likelyScript: guess.script, includesFlipped },
-    );
-    if (!match || match.score < MIN_PROBE_SCORE) break;
-    if (!match.isFlipped && usedModels.has(match.model)) break;
-
-    usedModels.add(match.model);
-    const finishedLines = match.isFlipped
-      ? []
-      : lines.filter(line => line.confidence >= READ_CONFIDENCE);
-    const pendingLines = match.isFlipped
-      ? lines.map(flipTextLine)
-      : unreadLines;
+  let unusedModels = models;
+  const readWith = async (
+    model: TesseractModel,
+    isFlipped: boolean,
+  ): Promise<void> => {
+    if (isFlipped) lines = lines.map(flipTextLine);
+    const pendingLines = lines.filter(line => !isNonLatinText(line));
     lines = [
-      ...finishedLines,
-      ...(await readLines(pendingLines, match.model, paddleOcr)),
+      ...lines.filter(isNonLatinText),
+      ...(await readLines(pendingLines, model, paddleOcr)),
     ];
+    unusedModels = unusedModels.filter(unusedModel => unusedModel !== model);
+  };
+
+  const guess = await guessPage(selectSamples(lines), models, paddleOcr);
+  if (guess.model) await readWith(guess.model, guess.isUpsideDown);
+
+  if (getMeanConfidence(lines) < MIN_PAGE_CONFIDENCE) {
+    const match = await probeModels(selectSamples(lines), models, {
+      includesFlipped: true,
+    });
+    if (match) await readWith(match.model, match.isFlipped);
+    else unusedModels = [];
   }
-  return lines.filter(isLegible);
+
+  const secondModel = await findSecondModel(lines, unusedModels);
+  if (secondModel) await readWith(secondModel, false);
+
+  return lines
+    .map(line => ({ box: line.box, ...getBestReading(line) }))
+    .filter(isLegible);
 }

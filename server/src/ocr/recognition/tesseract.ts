@@ -80,6 +80,8 @@ export async function readWithTesseract(
     [
       ...['stdin', 'stdout', '-l', model.name, '--psm', SINGLE_LINE_MODE],
       ...['-c', 'tessedit_do_invert=0'],
+      // Tesseract otherwise discards lines with many dots, as in Arabic, as noise.
+      ...['-c', 'textord_noise_rejrows=0', '-c', 'textord_noise_rejwords=0'],
       // Without it a space follows each CJK or Thai character; with it
       // right-to-left text loses its spaces.
       ...['-c', `preserve_interword_spaces=${isRightToLeft ? 0 : 1}`],

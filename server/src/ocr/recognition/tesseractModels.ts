@@ -42,6 +42,9 @@ const SCRIPT_MODEL_NAMES: Record<string, string> = {
   Tibt: 'Tibetan',
 };
 
+/** The Latin script model lacks the stacked accents of Vietnamese. */
+const VIETNAMESE_MODEL: TesseractModel = { name: 'vie', script: 'Latn' };
+
 /** Language models have ISO 639 names, which `Intl` maps to BCP-47: `deu` to `de`. */
 function getModelLanguage(modelName: string): Language | undefined {
   if (modelName === 'chi_sim') return findLanguage('zh-Hans');
@@ -74,9 +77,12 @@ export function selectModels(
   installedNames: readonly string[],
 ): TesseractModel[] {
   if (language === AUTO_DETECT) {
-    return Object.keys(SCRIPT_MODEL_NAMES).flatMap(
+    const scriptModels = Object.keys(SCRIPT_MODEL_NAMES).flatMap(
       script => findScriptModel(script, installedNames) ?? [],
     );
+    return installedNames.includes(VIETNAMESE_MODEL.name)
+      ? [...scriptModels, VIETNAMESE_MODEL]
+      : scriptModels;
   }
   const script = findLanguage(language)?.script;
   if (!script) return [];
@@ -92,12 +98,17 @@ export function selectModels(
   return model ? [model] : [];
 }
 
-/** Lists the Debian packages of the required script models that are missing. */
+/** Lists the Debian packages of the required models that are missing. */
 export function listMissingPackages(
   installedNames: readonly string[],
 ): string[] {
-  return Object.entries(REQUIRED_MODEL_NAMES)
+  const suffixes = Object.entries(REQUIRED_MODEL_NAMES)
     .filter(([, name]) => !installedNames.includes(name))
-    .map(([script]) => (script === 'Kore' ? 'hang' : script.toLowerCase()))
-    .map(suffix => `tesseract-ocr-script-${suffix}`);
+    .map(
+      ([script]) =>
+        `script-${script === 'Kore' ? 'hang' : script.toLowerCase()}`,
+    );
+  if (!installedNames.includes(VIETNAMESE_MODEL.name))
+    suffixes.push(VIETNAMESE_MODEL.name);
+  return suffixes.map(suffix => `tesseract-ocr-${suffix}`);
 }
