@@ -19,9 +19,8 @@ const MAX_WAITING_COUNT = 6;
 const MAX_WAIT_MS = REQUEST_TIMEOUT_MS / 2;
 
 function describeEngine(installedNames: readonly string[]): EngineStatus {
-  const scripts = selectModels(AUTO_DETECT, installedNames).map(
-    model => model.script,
-  );
+  const models = selectModels(AUTO_DETECT, installedNames);
+  const scripts = [...new Set(models.map(model => model.script))];
   const packages = listMissingPackages(installedNames).join(' ');
   if (scripts.length === 0) {
     return {

@@ -88,9 +88,14 @@ function normalizeContrast(pixels: Uint8Array): Uint8Array {
   return pixels.map(level => levels[level]!);
 }
 
-export function cropLine(image: RgbImage, box: Box): LineImage {
+/** A line that is wider than `maxWidth` is squeezed. */
+export function cropLine(
+  image: RgbImage,
+  box: Box,
+  maxWidth = MAX_LINE_WIDTH,
+): LineImage {
   const scaledWidth = Math.ceil((box.width * LINE_HEIGHT) / box.height);
-  const width = Math.min(scaledWidth, MAX_LINE_WIDTH);
+  const width = Math.min(scaledWidth, maxWidth);
   const pixels = normalizeContrast(rectifyBox(image, box, width));
   return { pixels, width, height: LINE_HEIGHT };
 }

@@ -8,6 +8,7 @@ import { flipTextLine, type TextLine } from './TextLine';
 
 const MIN_CONFIDENCE = 0.75;
 const MIN_LATIN_LETTER_COUNT = 4;
+const MAX_INNER_CAPITAL_COUNT = 2;
 const MIN_SIMPLIFIED_COUNT = 2;
 
 /** The scripts for which PP-OCR's orientation model is better than chance. */
@@ -37,10 +38,10 @@ async function guessModel(
   const readings = await Promise.all(
     samples.map(({ image }) => paddleOcr.readLine(image)),
   );
-  const certainText = readings
-    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
-    .map(({ text }) => text)
-    .join(' ');
+  const certainReadings = readings.filter(
+    ({ confidence }) => confidence >= MIN_CONFIDENCE,
+  );
+  const certainText = certainReadings.map(({ text }) => text).join(' ');
 
   if (countSimplifiedCharacters(certainText) >= MIN_SIMPLIFIED_COUNT) {
     return models.find(({ script }) => script === 'Hans');
@@ -55,10 +56,17 @@ async function guessModel(
     return (await probeModels(samples, hanModels, { includesFlipped: false }))
       ?.model;
   }
-  if (countScriptLetters(certainText, 'Latn') >= MIN_LATIN_LETTER_COUNT) {
-    return models.find(({ script }) => script === 'Latn');
-  }
-  return undefined;
+  const isLatin =
+    countScriptLetters(certainText, 'Latn') >= MIN_LATIN_LETTER_COUNT ||
+    certainReadings.length === readings.length;
+  // Cyrillic comes out with capitals inside its words: `BpeMeHeM`.
+  const innerCapitalCount = sumBy(
+    readings,
+    ({ text }) => text.match(/[a-z][A-Z]/g)?.length ?? 0,
+  );
+  return isLatin && innerCapitalCount <= MAX_INNER_CAPITAL_COUNT
+    ? models.find(({ script }) => script === 'Latn')
+    : undefined;
 }
 
 /** Makes a quick guess of the model and the orientation; either can be wrong. */
@@ -73,10 +81,10 @@ export async function guessPage(
   const isUpsideDown =
     sumBy(probabilities, value => value) > samples.length / 2;
   const uprightSamples = isUpsideDown ? samples.map(flipTextLine) : samples;
-  const model =
-    models.length === 1
-      ? models[0]
-      : await guessModel(uprightSamples, models, paddleOcr);
+  const isScriptGiven = new Set(models.map(({ script }) => script)).size === 1;
+  const model = isScriptGiven
+    ? models[0]
+    : await guessModel(uprightSamples, models, paddleOcr);
   const isOrientable =
     model !== undefined && ORIENTABLE_SCRIPTS.includes(model.script);
   return { model, isUpsideDown: isUpsideDown && isOrientable };

@@ -39,10 +39,11 @@ function groupModels(models: readonly TesseractModel[]): TesseractModel[][] {
 }
 
 /** Every script model also reads English, which says nothing about its script. */
-function isInScript({ text }: Reading, script: string): boolean {
+function isInScript({ text }: Reading, model: TesseractModel): boolean {
+  const minCount = Math.max(MIN_LETTER_COUNT, countLetters(text) / 2);
   return (
-    countScriptLetters(text, script) >=
-    Math.max(MIN_LETTER_COUNT, countLetters(text) / 2)
+    countScriptLetters(text, model.script) >= minCount &&
+    (model.textPattern?.test(text) ?? true)
   );
 }
 
@@ -62,7 +63,7 @@ async function probeModel(
     const offset = isFlipped ? samples.length : 0;
     const matches = samples
       .map((sample, index) => ({ sample, reading: readings[offset + index]! }))
-      .filter(({ reading }) => isInScript(reading, model.script));
+      .filter(({ reading }) => isInScript(reading, model));
     return { model, isFlipped, matches };
   });
 }

@@ -1,6 +1,7 @@
 import type { Box } from '../geometry';
 import type { RgbImage } from '../image/RgbImage';
 import type { TextBox } from '../layout/TextBox';
+import { HAN_SCRIPTS } from '../scripts';
 import { sumBy } from '../statistics';
 import {
   getBestReading,
@@ -50,6 +51,17 @@ function isLegible({ text, confidence }: Reading): boolean {
     : confidence >= MIN_SHORT_TEXT_CONFIDENCE;
 }
 
+/** A second Han model would mix Simplified, Traditional and Japanese forms. */
+function canComplement(
+  model: TesseractModel,
+  usedModel: TesseractModel,
+): boolean {
+  if (model.script === usedModel.script) return model !== usedModel;
+  return ![model, usedModel].every(({ script }) =>
+    HAN_SCRIPTS.includes(script),
+  );
+}
+
 /** Looks for the other script of a bilingual sign, or for a better Latin lookalike. */
 async function findSecondModel(
   lines: readonly TextLine[],
@@ -89,7 +101,7 @@ export async function recognizeLines(
       ...lines.filter(isNonLatinText),
       ...(await readLines(pendingLines, model, paddleOcr)),
     ];
-    unusedModels = unusedModels.filter(unusedModel => unusedModel !== model);
+    unusedModels = unusedModels.filter(other => canComplement(other, model));
   };
 
   const guess = await guessPage(selectSamples(lines), models, paddleOcr);

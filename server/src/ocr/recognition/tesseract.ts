@@ -8,6 +8,8 @@ import type { Reading } from './Reading';
 import type { TesseractModel } from './tesseractModels';
 
 const LIST_TIMEOUT_MS = 10_000;
+/** About a second of work. */
+const MAX_SINGLE_PROCESS_WIDTH = 25_000;
 const PAGE_MARGIN = 8;
 const TSV_COLUMN_COUNT = 12;
 const TSV_WORD_LEVEL = '5';
@@ -42,6 +44,8 @@ function normalizeText(text: string): string {
       .replaceAll('\u0e4d\u0e32', '\u0e33')
       .replaceAll('\u00b5', '\u03bc')
       .replace(/\s+/g, ' ')
+      // Monospaced receipts come out with a space inside their prices.
+      .replace(/(?<=\p{Sc}\d+[.,]) (?=\d\d\b)/gu, '')
       .trim()
       .normalize('NFC')
   );
@@ -69,8 +73,7 @@ function parsePage(output: string): Reading {
   };
 }
 
-/** Returns one reading for each line. */
-export async function readWithTesseract(
+async function runTesseract(
   lines: readonly LineImage[],
   model: TesseractModel,
 ): Promise<Reading[]> {
@@ -106,6 +109,21 @@ export async function readWithTesseract(
     );
   }
   return pages.map(parsePage);
+}
+
+/** Returns one reading for each line. Two processes share a dense page. */
+export async function readWithTesseract(
+  lines: readonly LineImage[],
+  model: TesseractModel,
+): Promise<Reading[]> {
+  if (lines.length === 0) return [];
+  if (sumBy(lines, line => line.width) <= MAX_SINGLE_PROCESS_WIDTH)
+    return runTesseract(lines, model);
+  const middleIndex = Math.ceil(lines.length / 2);
+  const halves = [lines.slice(0, middleIndex), lines.slice(middleIndex)];
+  return (
+    await Promise.all(halves.map(half => runTesseract(half, model)))
+  ).flat();
 }
 
 /** Lists the names of the installed models; none if Tesseract is missing. */

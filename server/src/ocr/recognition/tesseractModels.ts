@@ -5,6 +5,8 @@ export interface TesseractModel {
   name: string;
   /** ISO 15924 code, as in the language catalogue. */
   script: string;
+  /** A probe chooses the model only for text that matches this. */
+  textPattern?: RegExp;
 }
 
 /** The scripts that a complete installation reads, with their script models. */
@@ -42,11 +44,26 @@ const SCRIPT_MODEL_NAMES: Record<string, string> = {
   Tibt: 'Tibetan',
 };
 
-/** The Latin script model lacks the stacked accents of Vietnamese. */
-const VIETNAMESE_MODEL: TesseractModel = { name: 'vie', script: 'Latn' };
+/** Models for text that the model of its script cannot read. */
+const SUPPLEMENTARY_MODELS = [
+  // The Latin model lacks the stacked accents of Vietnamese.
+  {
+    name: 'vie',
+    script: 'Latn',
+    language: 'vi',
+    packageSuffix: 'vie',
+    textPattern: /[\u1ea0-\u1ef9ơư]/iu,
+  },
+  {
+    name: 'Japanese_vert',
+    script: 'Jpan',
+    language: 'ja',
+    packageSuffix: 'script-jpan-vert',
+  },
+];
 
 /** Language models have ISO 639 names, which `Intl` maps to BCP-47: `deu` to `de`. */
-function getModelLanguage(modelName: string): Language | undefined {
+export function getModelLanguage(modelName: string): Language | undefined {
   if (modelName === 'chi_sim') return findLanguage('zh-Hans');
   if (modelName === 'chi_tra') return findLanguage('zh-Hant');
   if (!/^[a-z]{3}$/.test(modelName)) return undefined;
@@ -68,47 +85,57 @@ function findScriptModel(
   return name ? { name, script } : undefined;
 }
 
-/**
- * Returns the models that may read `language`: one for each installed script
- * for `AUTO_DETECT`, otherwise one at most.
- */
-export function selectModels(
+function findLanguageModel(
   language: string,
   installedNames: readonly string[],
-): TesseractModel[] {
-  if (language === AUTO_DETECT) {
-    const scriptModels = Object.keys(SCRIPT_MODEL_NAMES).flatMap(
-      script => findScriptModel(script, installedNames) ?? [],
-    );
-    return installedNames.includes(VIETNAMESE_MODEL.name)
-      ? [...scriptModels, VIETNAMESE_MODEL]
-      : scriptModels;
-  }
+): TesseractModel | undefined {
   const script = findLanguage(language)?.script;
-  if (!script) return [];
+  if (!script) return undefined;
   // Script models also read the English on a sign, so they come first, except
   // for Latin: that model is 20 times larger than a language's and slow to load.
   const name = installedNames.find(
     candidate =>
       script === 'Latn' && getModelLanguage(candidate)?.code === language,
   );
-  const model = name
-    ? { name, script }
-    : findScriptModel(script, installedNames);
-  return model ? [model] : [];
+  return name ? { name, script } : findScriptModel(script, installedNames);
+}
+
+/**
+ * Returns the models that may read `language`, which can be `AUTO_DETECT`.
+ * Each script's main model precedes its supplementary one.
+ */
+export function selectModels(
+  language: string,
+  installedNames: readonly string[],
+): TesseractModel[] {
+  const isAutomatic = language === AUTO_DETECT;
+  const mainModels = (
+    isAutomatic
+      ? Object.keys(SCRIPT_MODEL_NAMES).map(script =>
+          findScriptModel(script, installedNames),
+        )
+      : [findLanguageModel(language, installedNames)]
+  ).filter(model => model !== undefined);
+  const supplementaryModels = SUPPLEMENTARY_MODELS.filter(
+    model =>
+      (isAutomatic || model.language === language) &&
+      installedNames.includes(model.name) &&
+      !mainModels.some(({ name }) => name === model.name),
+  );
+  return [...mainModels, ...supplementaryModels];
 }
 
 /** Lists the Debian packages of the required models that are missing. */
 export function listMissingPackages(
   installedNames: readonly string[],
 ): string[] {
-  const suffixes = Object.entries(REQUIRED_MODEL_NAMES)
-    .filter(([, name]) => !installedNames.includes(name))
-    .map(
-      ([script]) =>
-        `script-${script === 'Kore' ? 'hang' : script.toLowerCase()}`,
-    );
-  if (!installedNames.includes(VIETNAMESE_MODEL.name))
-    suffixes.push(VIETNAMESE_MODEL.name);
-  return suffixes.map(suffix => `tesseract-ocr-${suffix}`);
+  const scriptModels = Object.entries(REQUIRED_MODEL_NAMES).map(
+    ([script, name]) => ({
+      name,
+      packageSuffix: `script-${script === 'Kore' ? 'hang' : script.toLowerCase()}`,
+    }),
+  );
+  return [...scriptModels, ...SUPPLEMENTARY_MODELS]
+    .filter(({ name }) => !installedNames.includes(name))
+    .map(({ packageSuffix }) => `tesseract-ocr-${packageSuffix}`);
 }
