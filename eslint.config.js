@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -145,6 +145,20 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // Metro resolves assets and lazily evaluated bundles through require.
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(json|png)$'] },
+      ],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
     files: TEST_FILES,

@@ -1,0 +1,4 @@
+export type { Colors } from './colors';
+export * from './scales';
+export * from './ThemeContext';
+export * from './typography';
