@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { TabBar } from './TabBar';
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      tabBar={tabBarProps => <TabBar {...tabBarProps} />}
+      screenOptions={{ headerShown: false }}
+    />
+  );
+}

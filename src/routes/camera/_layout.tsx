@@ -1,0 +1,1 @@
+export { CameraLayout as default } from '@/screens/camera/CameraLayout';

@@ -1,0 +1,1 @@
+export { PhotoResultScreen as default } from '@/screens/camera/PhotoResultScreen';

@@ -1,0 +1,1 @@
+export { FullScreenScreen as default } from '@/screens/fullScreen/FullScreenScreen';

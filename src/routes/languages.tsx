@@ -1,0 +1,1 @@
+export { LanguagePickerScreen as default } from '@/screens/languages/LanguagePickerScreen';

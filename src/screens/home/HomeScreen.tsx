@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { TabHeader } from '@/components/Header';
+import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
+import { spacing } from '@/theme';
+import { LanguageToolbar } from '../shared/LanguageToolbar';
+import { Screen, ScrollContent } from '../shared/Screen';
+import { SettingsButton } from '../shared/SettingsButton';
+import { TranslationOutcomeView } from '../shared/TranslationOutcomeView';
+import { DefinitionLink } from './DefinitionLink';
+import { InputCard } from './InputCard';
+import { RecentTranslations } from './RecentTranslations';
+import { ShortcutTiles } from './ShortcutTiles';
+import { useHomeTranslation } from './useHomeTranslation';
+
+/** On a shorter screen the tiles scroll with the content. */
+const MIN_HEIGHT_FOR_PINNED_TILES = 720;
+/** The status bar, the language bar, the card's own rows and one result line. */
+const HEIGHT_AROUND_INPUT = 340;
+const INPUT_HEIGHTS = { oneLine: 32, empty: 76, maximum: 210 };
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const selection = useWrittenLanguages();
+  const home = useHomeTranslation(selection.pair);
+  const { translation, detectedLang, saved } = home.textTranslation;
+  const { height, fontScale } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+
+  const isKeyboardOpen = keyboardHeight > 0;
+  const areTilesPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_TILES;
+  const tiles = !isKeyboardOpen && <ShortcutTiles />;
+  const maxInputHeight = Math.max(
+    INPUT_HEIGHTS.oneLine * fontScale,
+    Math.min(
+      INPUT_HEIGHTS.maximum,
+      height - keyboardHeight - HEIGHT_AROUND_INPUT,
+    ),
+  );
+  const isEmpty = home.text === '';
+
+  function moveResultToInput(): void {
+    if (translation?.sourceText !== home.text.trim()) return;
+    saved.saveOnce();
+    home.submitText(translation.resultText);
+  }
+
+  return (
+    <Screen isTab footer={areTilesPinned && tiles}>
+      {isKeyboardOpen ? (
+        <View style={{ height: spacing.sm }} />
+      ) : (
+        <TabHeader title={t('app.name')}>
+          <SettingsButton />
+        </TabHeader>
+      )}
+      <LanguageToolbar
+        selection={selection}
+        detectedLang={detectedLang}
+        onSwap={moveResultToInput}
+      />
+      <ScrollContent>
+        <InputCard
+          home={home}
+          sourceLang={selection.pair.source}
+          minInputHeight={
+            isEmpty && !isKeyboardOpen
+              ? INPUT_HEIGHTS.empty
+              : INPUT_HEIGHTS.oneLine
+          }
+          maxInputHeight={maxInputHeight}
+        />
+        <TranslationOutcomeView
+          textTranslation={home.textTranslation}
+          selection={selection}
+          isTyping={!home.isSubmitted}
+        />
+        {translation && <DefinitionLink translation={translation} />}
+        {!areTilesPinned && tiles}
+        {isEmpty && (
+          <RecentTranslations
+            pair={selection.pair}
+            onSelectPhrase={home.submitText}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

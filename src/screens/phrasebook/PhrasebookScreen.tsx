@@ -1,0 +1,70 @@
+import type { PhraseCategory } from '@tolka/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TabHeader } from '@/components/Header';
+import { ChatsCircleIcon } from '@/components/icons';
+import { LanguageButton } from '@/components/LanguageBar';
+import { NoticeView } from '@/components/Notice';
+import { SearchField } from '@/components/SearchField';
+import { useDraft } from '@/hooks/useDraft';
+import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
+import { useLanguageName } from '@/i18n/useLanguageName';
+import { PHRASE_LANGUAGE } from '@/services/downloadPhrases';
+import { spacing } from '@/theme';
+import { Screen, Toolbar } from '../shared/Screen';
+import { CategoryChips } from './CategoryChips';
+import { PhraseList } from './PhraseList';
+
+export function PhrasebookScreen(): ReactElement {
+  const { t } = useTranslation();
+  const getLanguageName = useLanguageName();
+  const selection = useWrittenLanguages();
+  const [query, setQuery] = useDraft('phrasebook');
+  const [category, setCategory] = useState<PhraseCategory>('greetings');
+  const { pair, chooseTarget } = selection;
+
+  return (
+    <Screen isTab>
+      <TabHeader title={t('tabs.phrasebook')}>
+        <LanguageButton
+          side="to"
+          name={getLanguageName(pair.target)}
+          style={styles.languageButton}
+          onPress={chooseTarget}
+        />
+      </TabHeader>
+      {pair.target === PHRASE_LANGUAGE ? (
+        <NoticeView
+          icon={ChatsCircleIcon}
+          title={t('phrasebook.englishTitle')}
+          message={t('phrasebook.englishMessage')}
+          actions={[{ label: t('languages.choose'), onPress: chooseTarget }]}
+        />
+      ) : (
+        <>
+          <Toolbar>
+            <SearchField
+              label={t('phrasebook.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </Toolbar>
+          {query.trim() === '' && (
+            <CategoryChips selectedCategory={category} onSelect={setCategory} />
+          )}
+          <PhraseList
+            selection={selection}
+            category={category}
+            query={query}
+            onClearQuery={() => setQuery('')}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  languageButton: { marginEnd: spacing.sm, marginVertical: spacing.xs },
+});

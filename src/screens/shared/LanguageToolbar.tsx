@@ -1,0 +1,69 @@
+import { AUTO_DETECT } from '@tolka/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { GlobeIcon } from '@/components/icons';
+import { LanguageBar } from '@/components/LanguageBar';
+import type { LanguageSelection } from '@/hooks/useLanguageSelection';
+import { useServedLanguages } from '@/hooks/useServedLanguages';
+import { useLanguageName } from '@/i18n/useLanguageName';
+import { swapLanguages } from '@/text/languagePair';
+import { OfflineBanner } from './OfflineBanner';
+import { Toolbar } from './Screen';
+
+interface LanguageToolbarProps {
+  selection: LanguageSelection;
+  detectedLang?: string | null;
+  isDisabled?: boolean;
+  onSwap?(): void;
+}
+
+/** The language bar, below whatever stops it from working. */
+export function LanguageToolbar({
+  selection: { pair, setPair, chooseSource, chooseTarget },
+  detectedLang = null,
+  isDisabled,
+  onSwap,
+}: LanguageToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const getLanguageName = useLanguageName();
+  const servedLanguages = useServedLanguages();
+  const swappedPair = swapLanguages(pair, detectedLang);
+  const missingCode = [pair.target, pair.source].find(
+    code =>
+      code !== AUTO_DETECT &&
+      !servedLanguages.some(language => language.code === code),
+  );
+
+  return (
+    <Toolbar>
+      <OfflineBanner />
+      {missingCode && (
+        <Banner
+          icon={GlobeIcon}
+          message={t('languages.noLongerAvailable', {
+            language: getLanguageName(missingCode),
+          })}
+          action={{
+            label: t('languages.change'),
+            onPress: missingCode === pair.target ? chooseTarget : chooseSource,
+          }}
+        />
+      )}
+      <LanguageBar
+        sourceName={getLanguageName(pair.source)}
+        targetName={getLanguageName(pair.target)}
+        isDisabled={isDisabled}
+        onPressSource={chooseSource}
+        onPressTarget={chooseTarget}
+        onSwap={
+          swappedPair &&
+          (() => {
+            setPair(swappedPair);
+            onSwap?.();
+          })
+        }
+      />
+    </Toolbar>
+  );
+}
