@@ -58,8 +58,8 @@ describe('a text file', () => {
   );
 
   it('loses its terminal colour codes', async () => {
-    expect(await extractText('Status: \u001b[32mopen\u001b[0m')).toBe(
-      'Status: open',
+    expect(await extractText('Estación: \u001b[32mabierta\u001b[0m')).toBe(
+      'Estación: abierta',
     );
   });
 

@@ -22,6 +22,7 @@ export interface TextLine extends Box {
 export const UNSPACED_SCRIPT =
   /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\uff01-\uff60]/u;
 const UNSPACED_WORD_WIDTH_EM = 3;
+const MIN_PAGE_NUMBER_PITCH_EM = 2;
 
 function mergeAdjacentWords(fragments: readonly Word[]): Word[] {
   const words: Word[] = [];
@@ -68,23 +69,40 @@ function createTextLine(fragments: Word[], isMirrored: boolean): TextLine[] {
 
 /** Poppler splits a line at a wide space: after a bullet, or in justified text. */
 function mergeSplitLines(lines: readonly Word[][]): Word[][] {
-  const mergedLines: Word[][] = [];
+  const rows: (Box & { words: Word[] })[][] = [];
   for (const words of lines) {
-    const previousWords = mergedLines.at(-1);
-    if (
-      previousWords &&
-      isSameLine(getEnclosingBox(previousWords), getEnclosingBox(words))
-    ) {
-      previousWords.push(...words);
-      previousWords.sort((first, second) => first.left - second.left);
-    } else {
-      mergedLines.push([...words]);
-    }
+    const segment = { ...getEnclosingBox(words), words };
+    const row = rows.at(-1);
+    const previousSegment = row?.at(-1);
+    if (previousSegment && isSameLine(previousSegment, segment))
+      row?.push(segment);
+    else rows.push([segment]);
   }
-  return mergedLines;
+  return rows.map(segments =>
+    segments
+      .toSorted((first, second) => first.left - second.left)
+      .flatMap(segment => segment.words),
+  );
 }
 
-/** Lists the lines of a page, without the page number above or below them. */
+/** Finds `pageNumber` on a line of its own, apart from the text above or below. */
+function findPageNumberLine(
+  lines: readonly TextLine[],
+  pageNumber: number,
+): TextLine | undefined {
+  const topDown = lines.toSorted((first, second) => first.top - second.top);
+  const [outermostLine] =
+    [topDown, topDown.toReversed()].find(
+      ([line, neighbor]) =>
+        line?.text === `${pageNumber}` &&
+        neighbor &&
+        Math.abs(line.top - neighbor.top) >
+          MIN_PAGE_NUMBER_PITCH_EM * line.fontHeight,
+    ) ?? [];
+  return outermostLine;
+}
+
+/** Lists the lines of a page, without its page number. */
 export function listTextLines({ lines, pageNumber }: PageLayout): TextLine[] {
   const isMirrored = isMostlyRightToLeft(
     lines.flatMap(words => words.map(word => word.text)).join(''),
@@ -92,15 +110,6 @@ export function listTextLines({ lines, pageNumber }: PageLayout): TextLine[] {
   const textLines = mergeSplitLines(lines).flatMap(words =>
     createTextLine(words, isMirrored),
   );
-  const isAloneAtEdge = (line: TextLine): boolean => {
-    const others = textLines.filter(other => other !== line);
-    return (
-      others.length > 0 &&
-      (others.every(other => other.bottom + line.fontHeight < line.top) ||
-        others.every(other => other.top - line.fontHeight > line.bottom))
-    );
-  };
-  return textLines.filter(
-    line => line.text !== `${pageNumber}` || !isAloneAtEdge(line),
-  );
+  const pageNumberLine = findPageNumberLine(textLines, pageNumber);
+  return textLines.filter(line => line !== pageNumberLine);
 }
