@@ -32,7 +32,7 @@ describe('free text', () => {
   });
 
   it.each([
-    ['line breaks', 'Soup\nBread\n\nMilk', 'Sopa\nPan\n\nLeche'],
+    ['line breaks', 'Soup\nBread\n\nTea', 'Sopa\nPan\n\nTé'],
     [
       'CRLF and indentation',
       '  Soup\r\n\t- Bread\r\n',

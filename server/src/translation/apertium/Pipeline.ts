@@ -1,15 +1,8 @@
 import type { ModeStages } from './modeFile';
 import { ProcessChain } from './ProcessChain';
+import { removeRareReadings } from './rareReadings';
 import { decodeStream, encodeStream } from './streamFormat';
 import { Tagger } from './Tagger';
-
-/**
- * Rare readings of very common words: English "I" as a Roman numeral, and
- * Spanish "para" as "may give birth". The taggers' models lack these
- * ambiguities, so they would choose badly and then have to be replaced.
- */
-const RARE_READINGS =
-  /(?<=\^I)\/I<num>[^/$]*(?=\/prpers<)|(?<=\^[Pp]ara\/[^$]*)\/[Pp]arir<[^/$]*/g;
 
 /** The running processes of one Apertium mode, such as `eng-spa`. */
 export class Pipeline {
@@ -29,9 +22,7 @@ export class Pipeline {
 
   async translate(sentence: string): Promise<string> {
     const readings = await this.analysis.process(encodeStream(sentence));
-    const taggedWords = await this.tagger.process(
-      readings.replace(RARE_READINGS, ''),
-    );
+    const taggedWords = await this.tagger.process(removeRareReadings(readings));
     return decodeStream(await this.generation.process(taggedWords));
   }
 

@@ -8,16 +8,9 @@ describe('parseModeFile', () => {
     );
 
     expect(stages).toEqual({
-      analysis: [
-        { program: 'lt-proc', programArguments: ['-z', '/my data/a.bin'] },
-      ],
-      tagger: {
-        program: 'apertium-tagger',
-        programArguments: ['-z', '-g', 'a.prob'],
-      },
-      generation: [
-        { program: 'lt-proc', programArguments: ['-z', '-n', 'b.bin'] },
-      ],
+      analysis: ["lt-proc -z '/my data/a.bin'"],
+      tagger: "apertium-tagger -z -g 'a.prob'",
+      generation: ["lt-proc -z -n 'b.bin'"],
     });
   });
 });
