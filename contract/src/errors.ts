@@ -4,6 +4,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   word_not_found: 404,
   route_not_found: 404,
+  request_timeout: 408,
   payload_too_large: 413,
   text_too_long: 413,
   scan_too_long: 413,

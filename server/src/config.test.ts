@@ -1,5 +1,23 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { describe, expect, it } from 'vitest';
-import { readConfig } from './config';
+import { readConfig, VARIABLE_NAMES } from './config';
+
+describe('.env.example', () => {
+  const example = parseEnv(
+    readFileSync(new URL('../../.env.example', import.meta.url), 'utf8'),
+  ) as NodeJS.ProcessEnv;
+
+  it('lists every variable', () => {
+    expect(Object.keys(example)).toEqual(
+      expect.arrayContaining(VARIABLE_NAMES),
+    );
+  });
+
+  it('holds the defaults', () => {
+    expect(readConfig(example)).toEqual(readConfig({}));
+  });
+});
 
 describe('readConfig', () => {
   it('listens on loopback and trusts no proxy by default', () => {
@@ -20,6 +38,11 @@ describe('readConfig', () => {
       LLM_LANGUAGES: 'en, zh-TW',
     });
     expect(config.llm?.languages).toEqual(['en', 'zh-Hant']);
+  });
+
+  it('reduces CORS_ORIGINS to origins', () => {
+    const config = readConfig({ CORS_ORIGINS: 'https://app.example:443/' });
+    expect(config.corsOrigins).toEqual(['https://app.example']);
   });
 
   it.each([

@@ -4,6 +4,9 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+/** Browsers send an origin without a trailing slash or a default port. */
+const originSchema = httpUrlSchema.transform(url => new URL(url).origin);
+
 const commaSeparatedSchema = z
   .string()
   .transform(value => value.split(',').map(item => item.trim()));
@@ -24,7 +27,7 @@ const environmentSchema = z
     TRUST_PROXY: commaSeparatedSchema
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
       .default([]),
-    CORS_ORIGINS: commaSeparatedSchema.pipe(z.array(httpUrlSchema)).default([]),
+    CORS_ORIGINS: commaSeparatedSchema.pipe(z.array(originSchema)).default([]),
     MODELS_DIRECTORY: z.string().default('models'),
     BERGAMOT_WORKERS: z.coerce.number().int().positive().default(2),
     LLM_BASE_URL: httpUrlSchema.endsWith('/v1').optional(),
@@ -56,6 +59,8 @@ const environmentSchema = z
   }));
 
 export type ServerConfig = z.infer<typeof environmentSchema>;
+
+export const VARIABLE_NAMES = Object.keys(environmentSchema.in.shape);
 
 /** Validates the environment. A variable with an empty value counts as unset. */
 export function readConfig(

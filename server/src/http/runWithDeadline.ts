@@ -1,28 +1,26 @@
-import { REQUEST_TIMEOUT_MS } from '@tolka/contract';
 import type { FastifyReply } from 'fastify';
 import { ServiceError } from '../ServiceError';
 
-/** Shorter than the app's timeout, so that the app receives the error. */
-export const ENGINE_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 1_000;
-
 /**
- * Runs `task` with a signal that aborts when the client disconnects or
- * `ENGINE_TIMEOUT_MS` passes. Rejects then, even if the task ignores the signal.
+ * Runs `task` with a signal that aborts when the client disconnects or the
+ * request's deadline passes. Rejects then, even if the task ignores the signal.
  */
 export function runWithDeadline<Result>(
   reply: FastifyReply,
   task: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
+  const { deadlineMs } = reply.server.limits;
   const controller = new AbortController();
   return new Promise((resolve, reject) => {
-    const abortTask = (error: ServiceError): void => {
+    const abortTask = (error: unknown): void => {
       reject(error);
       controller.abort(error);
     };
+    // The time that the upload took counts towards the deadline.
     const timer = setTimeout(() => {
-      const message = `no result within ${ENGINE_TIMEOUT_MS} ms`;
+      const message = `no result within ${deadlineMs} ms`;
       abortTask(new ServiceError('engine_failed', message));
-    }, ENGINE_TIMEOUT_MS);
+    }, deadlineMs - reply.elapsedTime);
 
     reply.raw.once('close', () => {
       if (reply.raw.writableFinished) return;

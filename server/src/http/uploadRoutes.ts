@@ -5,6 +5,7 @@ import {
 } from '@tolka/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
+import { limitBufferedBodies } from './limitBufferedBodies';
 import { resolveLanguageCode, resolveSourceCode } from './resolveLanguageCode';
 import { runWithDeadline } from './runWithDeadline';
 
@@ -12,11 +13,16 @@ function getUploadedBytes({ body }: FastifyRequest): Buffer {
   return Buffer.isBuffer(body) ? body : Buffer.alloc(0);
 }
 
-/** A plugin, so that its body parser does not apply to the JSON routes. */
+/** A plugin, so that its body parser and hooks do not apply to the JSON routes. */
 export async function registerUploadRoutes(
   server: FastifyInstance,
   { speech, ocr, documents }: Services,
 ): Promise<void> {
+  limitBufferedBodies(server);
+  // The content decides the type, and Fastify would refuse a malformed header.
+  server.addHook('onRequest', async request => {
+    delete request.raw.headers['content-type'];
+  });
   server.removeAllContentTypeParsers();
   server.addContentTypeParser(
     '*',

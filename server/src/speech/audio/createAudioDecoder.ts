@@ -28,6 +28,9 @@ async function convertInWorker(
   try {
     const [samples] = await once(worker, 'message', { signal });
     return samples;
+  } catch {
+    signal.throwIfAborted();
+    throw new ServiceError('engine_failed', 'audio conversion worker failed');
   } finally {
     await worker.terminate();
   }

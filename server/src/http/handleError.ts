@@ -1,6 +1,7 @@
 import { type ErrorResponse, HTTP_STATUS_BY_ERROR_CODE } from '@tolka/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { describeError } from '../runtime/describeError';
 import { ServiceError } from '../ServiceError';
 
 const QUEUE_RETRY_AFTER_SECONDS = 2;
@@ -24,11 +25,6 @@ function convertToServiceError(error: FastifyError): ServiceError {
   return new ServiceError('internal_error', `unexpected ${error.name}`);
 }
 
-/** Returns the stack trace without the message that it starts with. */
-function getStackFrames({ stack = '', message }: Error): string {
-  return stack.slice(stack.indexOf(message) + message.length).trim();
-}
-
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
@@ -37,12 +33,15 @@ export function handleError(
   const { code, message, language } = convertToServiceError(error);
   const statusCode = HTTP_STATUS_BY_ERROR_CODE[code];
   if (statusCode >= 500) {
-    const stack = code === 'internal_error' ? getStackFrames(error) : undefined;
-    request.log.error({ code, stack }, message);
+    const cause = code === 'internal_error' ? describeError(error) : undefined;
+    request.log.error({ code, error: cause }, message);
   }
   if (code === 'rate_limited' && !reply.hasHeader('retry-after')) {
     reply.header('retry-after', QUEUE_RETRY_AFTER_SECONDS);
   }
+  // Fastify closes the connection after refusing a body. A client that is still
+  // sending would then see a reset instead of this response.
+  reply.removeHeader('connection');
   const response: ErrorResponse = { error: { code, message, language } };
   reply.status(statusCode).send(response);
 }

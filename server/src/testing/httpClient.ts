@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import http, { type IncomingHttpHeaders } from 'node:http';
+import https, { type RequestOptions } from 'node:https';
+import { buffer } from 'node:stream/consumers';
+import type { ErrorCode } from '@tolka/contract';
+
+export interface HttpRequest extends RequestOptions {
+  path: string;
+  /** Makes the request a POST. */
+  body?: Buffer | string;
+}
+
+export interface HttpResponse {
+  statusCode: number;
+  headers: IncomingHttpHeaders;
+  /** The parsed value of a JSON response; otherwise a Buffer. */
+  body: any;
+  errorCode?: ErrorCode;
+}
+
+/** Uses node:http, because `fetch` adds and forbids headers and is slower. */
+export async function sendRequest(
+  serverUrl: string,
+  { body, ...options }: HttpRequest,
+): Promise<HttpResponse> {
+  const client = serverUrl.startsWith('https:') ? https : http;
+  const method = body === undefined ? 'GET' : 'POST';
+  const request = client.request(serverUrl, { method, ...options }).end(body);
+  const [response] = await once(request, 'response');
+  // Once the response has begun, its own stream reports a broken connection.
+  request.on('error', () => {});
+
+  const { statusCode, headers } = response;
+  const bytes = await buffer(response);
+  if (!headers['content-type']?.startsWith('application/json')) {
+    return { statusCode, headers, body: bytes };
+  }
+  const json = JSON.parse(bytes.toString());
+  return { statusCode, headers, body: json, errorCode: json.error?.code };
+}
+
+export function createJsonRequest(path: string, value: unknown): HttpRequest {
+  const headers = { 'content-type': 'application/json' };
+  return { path, headers, body: JSON.stringify(value) };
+}
+
+export function createTranslateRequest(
+  text: string,
+  source = 'en',
+  target = 'es',
+): HttpRequest {
+  return createJsonRequest('/translate', { text, source, target });
+}
