@@ -30,6 +30,10 @@ describe('the stream format', () => {
     );
   });
 
+  it('removes an added full stop that was parted from its blank', () => {
+    expect(decodeStream('.[] casa. [~][]')).toBe(' casa ~');
+  });
+
   it('replaces the characters that would end a frame or the input', () => {
     expect(encodeStream('a\0b\uFFFFc\u001Bd')).toContain('a b c d');
   });

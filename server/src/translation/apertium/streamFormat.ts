@@ -10,6 +10,9 @@ const RESERVED_CHARACTERS = /[\^$[\]\\/@<>{}]/g;
  */
 const SENTENCE_BOUNDARY = '.[]';
 
+/** A rule can move other blanks between an added full stop and its own blank. */
+const ADDED_FULL_STOPS = /^\.|\.(?=\[\]|[^.\p{L}\p{N}]*\[\]$)/gu;
+
 /** Converts plain text to the input of a pipeline. */
 export function encodeStream(text: string): string {
   const escapedText = text
@@ -17,10 +20,11 @@ export function encodeStream(text: string): string {
     .replace(RESERVED_CHARACTERS, '\\$&')
     // Outside a [blank], the post-generator consumes ~, and es-gl mangles @.
     .replace(/(?:~|\\@)+/g, '[$&]');
-  return `${SENTENCE_BOUNDARY} ${escapedText}${SENTENCE_BOUNDARY}`;
+  const ending = /[.!?]$/.test(text) ? '' : SENTENCE_BOUNDARY;
+  return `${SENTENCE_BOUNDARY} ${escapedText}${ending}`;
 }
 
 /** Converts the output of a pipeline to plain text. */
 export function decodeStream(stream: string): string {
-  return stream.replace(/\\(.)|\.\[\]|[[\]]/gsu, '$1');
+  return stream.replace(ADDED_FULL_STOPS, '').replace(/\\(.)|[[\]]/gsu, '$1');
 }

@@ -17,6 +17,18 @@ describe('applyTypography', () => {
     expect(applyTypography('llegamos.', 'We arrived.', 'es')).toBe('Llegamos.');
   });
 
+  it('removes the capital that follows an unknown name', () => {
+    expect(applyTypography('Ziri Was here.', 'Ziri estaba aquí.', 'en')).toBe(
+      'Ziri was here.',
+    );
+  });
+
+  it('keeps the capital of a surname', () => {
+    expect(
+      applyTypography('Ziri Amrani left.', 'Ziri Amrani salió.', 'en'),
+    ).toBe('Ziri Amrani left.');
+  });
+
   it.each([
     ['Dónde está?', '¿Dónde está?'],
     ['Qué día!', '¡Qué día!'],

@@ -19,6 +19,21 @@ function restoreInitialCapital(translation: string, original: string): string {
   return translation.replace(/[\p{L}\p{N}]/u, initial => initial.toUpperCase());
 }
 
+/** After an opening name that it does not know, Apertium adds a capital. */
+function removeCapitalAfterName(translation: string, original: string): string {
+  return translation.replace(
+    /^((?:\p{Lu}\p{L}* )+)(\p{Lu}\p{Ll}*)(?!\p{L})/u,
+    (opening, name: string, word: string) => {
+      const isAdded =
+        original.startsWith(name) &&
+        /^\p{Ll}/u.test(original.slice(name.length)) &&
+        !original.includes(` ${word}`) &&
+        word !== 'I';
+      return isAdded ? name + word.toLowerCase() : opening;
+    },
+  );
+}
+
 /** Opens a Spanish question or exclamation, inside its quotation if it has one. */
 function addInvertedMark(sentence: string): string {
   const ending = /([?!])[?!]*(["”»)])?(?![\p{L}\p{N}])/u.exec(sentence);
@@ -47,10 +62,10 @@ export function applyTypography(
   original: string,
   target: string,
 ): string {
-  const sentence = restoreInitialCapital(translation, original).replace(
-    /\s(?=[.,;:?!](?: |$))/g,
-    '',
-  );
+  const sentence = removeCapitalAfterName(
+    restoreInitialCapital(translation, original),
+    original,
+  ).replace(/\s(?=[.,;:?!](?: |$))/g, '');
   if (target === 'es') return addInvertedMark(sentence);
   const withoutInvertedMarks = sentence.replace(/[¿¡]/g, '');
   return target === 'fr'
