@@ -1,3 +1,4 @@
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findLanguage, LANGUAGES } from '@tolka/contract';
 import { z } from 'zod';
@@ -78,5 +79,12 @@ export function readConfig(
 export function createChildEnvironment(
   variables: Record<string, string> = {},
 ): Record<string, string> {
-  return { PATH: process.env.PATH ?? '', LC_ALL: 'C.UTF-8', ...variables };
+  return {
+    PATH: process.env.PATH ?? '',
+    TMPDIR: tmpdir(),
+    LC_ALL: 'C.UTF-8',
+    // ONNX Runtime otherwise stores a device ID and reports usage to Microsoft.
+    ORT_DISABLE_TELEMETRY: '1',
+    ...variables,
+  };
 }
