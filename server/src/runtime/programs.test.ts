@@ -26,6 +26,12 @@ describe('runProgram', () => {
     await expect(result).rejects.toThrow('disconnected');
   });
 
+  it('reports a program that another process killed as engine_failed', async () => {
+    await expect(
+      runProgram('sh', ['-c', 'kill -KILL $$'], { signal }),
+    ).rejects.toMatchObject({ code: 'engine_failed' });
+  });
+
   it('reports a missing program as engine_failed', async () => {
     await expect(
       runProgram('no-such-program', [], { signal }),

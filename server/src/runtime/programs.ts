@@ -5,6 +5,11 @@ import { ServiceError } from '../ServiceError';
 
 const DEFAULT_MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 const MAX_STDERR_LENGTH = 64 * 1024;
+const EXTERNAL_SIGNALS = new Set<string | null>([
+  'SIGINT',
+  'SIGKILL',
+  'SIGTERM',
+]);
 
 export interface ProgramOptions {
   signal: AbortSignal;
@@ -14,7 +19,7 @@ export interface ProgramOptions {
 }
 
 export interface ProgramResult {
-  /** Null if a signal ended the program. */
+  /** Null if the program crashed or its output was truncated. */
   exitCode: number | null;
   stdout: Buffer;
   /** May quote user content: never log it or put it in an error message. */
@@ -63,7 +68,13 @@ export function runProgram(
           : new ServiceError('engine_failed', `${program} could not start`),
       );
     });
-    child.on('close', exitCode => {
+    child.on('close', (exitCode, exitSignal) => {
+      // An operator or the OOM killer sent it: the input is not at fault.
+      if (!child.killed && EXTERNAL_SIGNALS.has(exitSignal)) {
+        const message = `${program} was ended by ${exitSignal}`;
+        reject(new ServiceError('engine_failed', message));
+        return;
+      }
       resolve({
         exitCode,
         stdout: Buffer.concat(outputChunks),
