@@ -1,2 +1,6 @@
-// Workers and whole-server tests run the build, as production does.
-export { buildServer as setup } from '../../scripts/buildServer';
+import { buildServer } from '../../scripts/buildServer';
+
+/** Workers and whole-server tests run the build, as production does. */
+export function setup(): Promise<void> {
+  return buildServer();
+}
