@@ -46,7 +46,7 @@ describe('GET /dictionary/audio', () => {
     const path = '/dictionary/audio?word=ice+cream';
     expect(await sendRequest(url, { path })).toMatchObject({
       headers: { 'content-type': 'audio/wav' },
-      body: Buffer.from('RIFF ice cream'),
+      bytes: Buffer.from('RIFF ice cream'),
     });
   });
 });

@@ -13,8 +13,9 @@ export interface HttpRequest extends RequestOptions {
 export interface HttpResponse {
   statusCode: number;
   headers: IncomingHttpHeaders;
-  /** The parsed value of a JSON response; otherwise a Buffer. */
-  body: any;
+  bytes: Buffer;
+  /** The parsed value, if the response is JSON. */
+  body?: any;
   errorCode?: ErrorCode;
 }
 
@@ -32,11 +33,15 @@ export async function sendRequest(
 
   const { statusCode, headers } = response;
   const bytes = await buffer(response);
-  if (!headers['content-type']?.startsWith('application/json')) {
-    return { statusCode, headers, body: bytes };
-  }
-  const json = JSON.parse(bytes.toString());
-  return { statusCode, headers, body: json, errorCode: json.error?.code };
+  const isJson = headers['content-type']?.startsWith('application/json');
+  const json = isJson ? JSON.parse(bytes.toString()) : undefined;
+  return {
+    statusCode,
+    headers,
+    bytes,
+    body: json,
+    errorCode: json?.error?.code,
+  };
 }
 
 export function createJsonRequest(path: string, value: unknown): HttpRequest {

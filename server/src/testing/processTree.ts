@@ -7,9 +7,8 @@ export interface ProcessInfo {
   command: string;
 }
 
-/** Lists the children of a process, their children and so on. */
-export function listDescendants(processId: number): ProcessInfo[] {
-  const processes = execFileSync('ps', ['-eo', 'pid=,ppid=,args='])
+function listProcesses(): ProcessInfo[] {
+  return execFileSync('ps', ['-ewwo', 'pid=,ppid=,args='])
     .toString()
     .trim()
     .split('\n')
@@ -21,6 +20,20 @@ export function listDescendants(processId: number): ProcessInfo[] {
         command: command.join(' '),
       };
     });
+}
+
+/** Returns an empty string if the process has exited since it was listed. */
+function readProcessFile(processId: number, fileName: string): string {
+  try {
+    return readFileSync(`/proc/${processId}/${fileName}`, 'utf8');
+  } catch {
+    return '';
+  }
+}
+
+/** Lists the children of a process, their children and so on. */
+export function listDescendants(processId: number): ProcessInfo[] {
+  const processes = listProcesses();
   const collectChildren = (parentId: number): ProcessInfo[] =>
     processes
       .filter(info => info.parentId === parentId)
@@ -28,14 +41,21 @@ export function listDescendants(processId: number): ProcessInfo[] {
   return collectChildren(processId);
 }
 
+/** Lists the processes that have the variable, orphans included (Linux). */
+export function listProcessesWithVariable(
+  name: string,
+  value: string,
+): ProcessInfo[] {
+  return listProcesses().filter(({ processId }) =>
+    readProcessFile(processId, 'environ')
+      .split('\0')
+      .includes(`${name}=${value}`),
+  );
+}
+
 function readProportionalSetSizeKb(processId: number): number {
-  try {
-    const rollup = readFileSync(`/proc/${processId}/smaps_rollup`, 'utf8');
-    return Number(/^Pss:\s+(\d+)/m.exec(rollup)?.[1] ?? 0);
-  } catch {
-    // The process exited after it was listed.
-    return 0;
-  }
+  const rollup = readProcessFile(processId, 'smaps_rollup');
+  return Number(/^Pss:\s+(\d+)/m.exec(rollup)?.[1] ?? 0);
 }
 
 /** Sums the proportional set size of a process and its descendants (Linux). */

@@ -11,15 +11,17 @@ export interface ServerProcess {
   processId: number;
   /** Every line that the server has written to stdout and stderr. */
   outputLines: string[];
-  /** Sends SIGTERM and resolves with the exit code. */
-  stop(): Promise<number | null>;
+  /** Sends `signal` and resolves with the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Starts the built server on a free loopback port, without a rate limit. */
 export async function startServerProcess(
   environment: Record<string, string> = {},
+  workingDirectory?: string,
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, [MAIN_PATH], {
+    cwd: workingDirectory,
     env: createChildEnvironment({
       PORT: '0',
       RATE_LIMIT_PER_MINUTE: '100000000',
@@ -38,8 +40,12 @@ export async function startServerProcess(
         if (address) resolve(address);
       });
     }
-    child.once('close', () => {
-      reject(new Error(`server exited:\n${outputLines.join('\n')}`));
+    child.once('close', exitCode => {
+      reject(
+        new Error(
+          `server exited with code ${exitCode}:\n${outputLines.join('\n')}`,
+        ),
+      );
     });
   });
 
@@ -47,8 +53,8 @@ export async function startServerProcess(
     url,
     processId: child.pid as number,
     outputLines,
-    async stop() {
-      child.kill('SIGTERM');
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
       await exit;
       return child.exitCode;
     },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile } from 'node:fs/promises';
+import { closeSync, openSync, unlinkSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -13,12 +14,14 @@ export async function withUnlinkedFile<Result>(
   task: (filePath: string) => Promise<Result>,
 ): Promise<Result> {
   const temporaryPath = path.join(tmpdir(), `tolka-${randomUUID()}`);
-  const file = await open(temporaryPath, 'wx', 0o600);
+  // Synchronous, so that the name does not last while other requests run.
+  const descriptor = openSync(temporaryPath, 'wx', 0o600);
   try {
-    await unlink(temporaryPath);
-    await writeFile(file, content);
-    return await task(`/proc/${process.pid}/fd/${file.fd}`);
+    unlinkSync(temporaryPath);
+    const filePath = `/proc/${process.pid}/fd/${descriptor}`;
+    await writeFile(filePath, content);
+    return await task(filePath);
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
 }
