@@ -1,7 +1,7 @@
 import type { Display } from '@/device/display';
+import { getTextDirection } from '@/text/direction';
 import type { TextDirection } from '@tolka/contract';
-import type { ReactElement, ReactNode } from 'react';
-import { AppRegistry, I18nManager, View } from 'react-native';
+import { I18nManager } from 'react-native';
 
 const DIRECTION_KEY = 'browser-layout-direction';
 
@@ -12,21 +12,18 @@ const PHONE_LIKE_CSS = `
   * { scrollbar-width: none; }
 `;
 
-/** Does what React Native does at start-up with the stored direction. */
-function applyDirection(direction: TextDirection): void {
-  Object.assign(I18nManager, { isRTL: direction === 'rtl' });
-  // react-native-web resolves `start` and `end` from the `dir` prop.
-  const directionProps = { dir: direction, style: { flex: 1 } };
-  function DirectionRoot({ children }: { children: ReactNode }): ReactElement {
-    return <View {...directionProps}>{children}</View>;
-  }
-  AppRegistry.setWrapperComponentProvider(() => DirectionRoot);
+/** As on a phone, the device's language decides until the app forces a direction. */
+function readDirection(): TextDirection {
+  const forcedDirection = localStorage.getItem(DIRECTION_KEY);
+  return forcedDirection === 'ltr' || forcedDirection === 'rtl'
+    ? forcedDirection
+    : getTextDirection(navigator.language);
 }
 
 export function createBrowserDisplay(): Display {
-  const layoutDirection =
-    localStorage.getItem(DIRECTION_KEY) === 'rtl' ? 'rtl' : 'ltr';
-  applyDirection(layoutDirection);
+  const layoutDirection = readDirection();
+  // React Native sets this at start-up; react-native-web leaves it undefined.
+  Object.assign(I18nManager, { isRTL: layoutDirection === 'rtl' });
   const style = document.createElement('style');
   style.textContent = PHONE_LIKE_CSS;
   document.head.append(style);

@@ -1,0 +1,27 @@
+// `npm run test:browser`. SKIP_EXPORT=1 reuses the last export of the app, and
+// `-- --grep <name>` selects tests.
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS } from './support/chromium';
+import { VARIANTS } from './support/variants';
+
+export default defineConfig({
+  testDir: 'tests',
+  outputDir: '../test-results/browser',
+  globalSetup: './support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...VARIANTS.light,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    hasTouch: true,
+    isMobile: true,
+    timezoneId: 'UTC',
+    permissions: ['camera', 'microphone'],
+    screenshot: 'only-on-failure',
+  },
+});

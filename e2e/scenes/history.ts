@@ -1,0 +1,83 @@
+import { ENTRIES, HISTORY } from '../samples/history';
+import { dragRow } from '../support/actions';
+import { breakStorage } from '../support/storedData';
+import { defineScenes } from './Scene';
+
+const HISTORY_READ = { method: 'getItem', collection: 'history' } as const;
+
+export const HISTORY_SCENES = defineScenes(
+  'history',
+  { path: '/history', history: HISTORY },
+  [
+    { name: 'list', shows: app => app.getMessage('history.yesterday') },
+    {
+      name: 'starred',
+      steps: app => app.select('history.starred'),
+      shows: app => app.getText('Contrato.docx'),
+    },
+    {
+      name: 'search',
+      steps: app => app.fill('history.search', 'train'),
+      shows: app => app.getText('Lyon'),
+    },
+    {
+      name: 'mid-swipe',
+      steps: app => dragRow(app.getRow(ENTRIES.voice.resultText)),
+      shows: app => app.getRow(ENTRIES.voice.resultText),
+    },
+    {
+      name: 'undo-toast',
+      async steps(app) {
+        const touch = await dragRow(app.getRow(ENTRIES.voice.resultText));
+        await touch.release();
+      },
+      shows: app => app.getButton('actions.undo'),
+    },
+    {
+      name: 'delete-starred-dialog',
+      async steps(app) {
+        const touch = await dragRow(app.getRow(ENTRIES.camera.resultText));
+        await touch.release();
+      },
+      shows: app => app.getMessage('history.deleteStarredTitle'),
+    },
+    {
+      name: 'clear-dialog',
+      steps: app => app.press('history.clearAll'),
+      shows: app => app.getMessage('history.clearTitle'),
+    },
+    {
+      name: 'loading',
+      beforeLaunch: page =>
+        breakStorage(page, { ...HISTORY_READ, isPending: true }),
+      shows: app => app.page.getByRole('progressbar'),
+    },
+    {
+      name: 'load-failed',
+      beforeLaunch: page => breakStorage(page, HISTORY_READ),
+      shows: app => app.getMessage('history.loadFailedTitle'),
+    },
+    {
+      name: 'empty',
+      history: [],
+      shows: app => app.getMessage('history.emptyTitle'),
+    },
+    {
+      name: 'nothing-starred',
+      history: [ENTRIES.voice],
+      steps: app => app.select('history.starred'),
+      shows: app => app.getMessage('history.noStarredTitle'),
+    },
+    {
+      name: 'no-match',
+      steps: app => app.fill('history.search', 'passport'),
+      shows: app => app.getMessage('search.noMatchTitle'),
+    },
+    {
+      name: 'off',
+      history: [],
+      settings: { historyEnabled: false },
+      shows: app => app.getMessage('history.offTitle'),
+    },
+  ],
+);
