@@ -12,5 +12,6 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES}|`),
   ),
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.ts'],
   testTimeout: 60_000,
 };

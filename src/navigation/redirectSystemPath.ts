@@ -1,10 +1,10 @@
-import { clearInitialURL, getLinkingURL, parse } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 
 /** Android's Recents replays the intent that started the task, however old. */
 const MAX_INCOMING_AGE_MS = 60_000;
 
 function isReplayed(url: string): boolean {
-  const sentAt = Number(parse(url).queryParams?.sentAt);
+  const sentAt = Number(/[?&]sentAt=(\d+)/.exec(url)?.[1]);
   return Date.now() - sentAt > MAX_INCOMING_AGE_MS;
 }
 
