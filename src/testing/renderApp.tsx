@@ -5,7 +5,11 @@ import type { Settings } from '@/storage/SettingsRepository';
 import { createFakeTranslationApi } from '../../dev/createFakeTranslationApi';
 import { createFakeDevice } from './createFakeDevice';
 import { createMemoryStorage } from './createMemoryStorage';
-import { advanceTime } from './userActions';
+import { advanceTime, emitEvent } from './userActions';
+
+// The router's testing library mocks this module; links arrive through it.
+const linking = jest.requireMock('expo-linking');
+const addLinkListener = jest.spyOn(linking, 'addEventListener');
 
 export function createTestServices() {
   return {
@@ -38,8 +42,8 @@ export async function renderApp({
   for (const entry of entries) {
     values.set(`history:${entry.id}`, JSON.stringify(entry));
   }
+  jest.spyOn(linking, 'getLinkingURL').mockReturnValue(`tolka:/${url}`);
   renderRouter('./src/routes', {
-    initialUrl: url,
     wrapper: ({ children }) => (
       <AppProviders services={services}>{children}</AppProviders>
     ),
@@ -52,6 +56,12 @@ export async function renderApp({
 export async function restartApp(services: TestServices, url = '/') {
   screen.unmount();
   await renderApp({ services, url });
+}
+
+/** Delivers a link to the running app, as the system does on a warm start. */
+export function openLink(url: string) {
+  const [, listener] = addLinkListener.mock.lastCall;
+  return emitEvent(() => listener({ url: `tolka:/${url}` }));
 }
 
 export function readStoredEntries({ storage }: TestServices): HistoryEntry[] {
