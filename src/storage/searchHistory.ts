@@ -13,6 +13,11 @@ function getSearchText(entry: HistoryEntry): string {
   return searchText;
 }
 
+/** Normalizes the entries ahead of time, so that the first search is fast too. */
+export function indexHistory(entries: readonly HistoryEntry[]): void {
+  entries.forEach(getSearchText);
+}
+
 /** Keeps the entries that hold every word of `query`. */
 export function searchHistory(
   entries: readonly HistoryEntry[],

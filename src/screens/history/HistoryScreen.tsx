@@ -12,7 +12,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useHistoryActions } from '@/hooks/useHistory';
 import { useAppRuntime } from '@/services/AppRuntime';
-import { searchHistory } from '@/storage/searchHistory';
+import { indexHistory, searchHistory } from '@/storage/searchHistory';
 import { spacing } from '@/theme';
 import { ListSkeleton } from '../shared/ListSkeleton';
 import { NoSearchResults } from '../shared/NoSearchResults';
@@ -104,6 +104,7 @@ export function HistoryScreen(): ReactElement {
         <SearchField
           label={t('history.search')}
           value={query}
+          onFocus={() => indexHistory(entries)}
           onChangeText={setQuery}
         />
         <View role="radiogroup" style={styles.filters}>
