@@ -15,7 +15,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { XIcon } from './icons';
 
-const TOP_GAP = 40;
+const TOP_GAP = 56;
 const DISMISS_DISTANCE = 120;
 const DISMISS_VELOCITY = 800;
 

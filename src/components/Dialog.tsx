@@ -86,6 +86,8 @@ const useStyles = defineStyles(colors => ({
     maxWidth: 400,
     maxHeight: '85%',
     borderRadius: radii.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   body: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.lg },

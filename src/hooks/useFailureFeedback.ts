@@ -46,22 +46,26 @@ export function useTranslationNotices(
   const uiLang = useSetting('uiLang');
   const { pair, setPair, chooseSource, chooseTarget } = selection;
 
-  function describeUnsupportedLanguage(code: string): Notice {
-    const language = getLanguageName(code);
+  function describeUnsupportedLanguage(code?: string): Notice {
+    const language = code && getLanguageName(code);
     const chooseLanguage = {
       label: t('languages.choose'),
       onPress: code === pair.target ? chooseTarget : chooseSource,
     };
-    if (!servedLanguages.find(served => served.code === code)?.phrasebookOnly) {
+    const served = servedLanguages.find(candidate => candidate.code === code);
+    if (!served?.phrasebookOnly) {
       return {
         icon: GlobeIcon,
-        title: t('errors.unsupportedTitle', { language }),
+        // The backend names no language for a script outside the catalogue.
+        title: language
+          ? t('errors.unsupportedTitle', { language })
+          : t('errors.failedTitle'),
         message: t('errors.unsupportedMessage'),
         actions: [chooseLanguage],
       };
     }
     const openPhrasebook = (): void => {
-      setPair(changeTarget(pair, code));
+      setPair(changeTarget(pair, served.code));
       openTab('/phrasebook');
     };
     return {
@@ -103,9 +107,8 @@ export function useTranslationNotices(
     },
 
     describeFailure(error, retry) {
-      const unsupportedLanguage = getUnsupportedLanguage(error);
-      if (unsupportedLanguage) {
-        return describeUnsupportedLanguage(unsupportedLanguage);
+      if (getFailureReason(error) === 'unsupported_language') {
+        return describeUnsupportedLanguage(getUnsupportedLanguage(error));
       }
       const cause =
         getFailureReason(error) === 'engine_unavailable'

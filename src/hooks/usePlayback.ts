@@ -1,3 +1,4 @@
+import { AUTO_DETECT } from '@tolka/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -44,7 +45,8 @@ export function usePlayback(utterance: Utterance): Playback {
   if (isPlaying)
     return { status: 'playing', toggle: () => speechPlayer.stop() };
   return {
-    status: hasVoice || audioUrl ? 'ready' : 'noVoice',
+    status:
+      hasVoice || audioUrl || language === AUTO_DETECT ? 'ready' : 'noVoice',
     toggle: () => void speak(utterance),
   };
 }

@@ -1,7 +1,5 @@
 import { router, Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { useStore } from 'zustand';
-import { Dialog } from '@/components/Dialog';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useAppRuntime } from '@/services/AppRuntime';
 import { durationsMs, useTheme } from '@/theme';
@@ -14,7 +12,6 @@ const FADE_OPTIONS = {
 export function RootLayout(): ReactElement {
   const { ui } = useAppRuntime();
   const { colors } = useTheme();
-  const dialog = useStore(ui, state => state.dialog);
   useAppLifecycle();
 
   useEffect(() => {
@@ -24,33 +21,28 @@ export function RootLayout(): ReactElement {
   }, [ui]);
 
   return (
-    <>
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          orientation: 'portrait_up',
-          contentStyle: { backgroundColor: colors.background },
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        orientation: 'portrait_up',
+        contentStyle: { backgroundColor: colors.background },
+      }}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen
+        name="languages"
+        options={{
+          ...FADE_OPTIONS,
+          presentation: 'transparentModal',
+          contentStyle: { backgroundColor: 'transparent' },
         }}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen
-          name="languages"
-          options={{
-            ...FADE_OPTIONS,
-            presentation: 'transparentModal',
-            contentStyle: { backgroundColor: 'transparent' },
-          }}
-        />
-        <Stack.Screen
-          name="full-screen"
-          options={{ ...FADE_OPTIONS, orientation: 'all' }}
-        />
-        {/* A second shared text replaces the first, so that one Back leaves. */}
-        <Stack.Screen name="incoming" dangerouslySingular />
-      </Stack>
-      {dialog && (
-        <Dialog {...dialog} onClose={() => ui.setState({ dialog: null })} />
-      )}
-    </>
+      />
+      <Stack.Screen
+        name="full-screen"
+        options={{ ...FADE_OPTIONS, orientation: 'all' }}
+      />
+      {/* A second shared text replaces the first, so that one Back leaves. */}
+      <Stack.Screen name="incoming" dangerouslySingular />
+    </Stack>
   );
 }

@@ -107,10 +107,7 @@ function PhotoResult({ photo }: { photo: Photo }): ReactElement {
 
   return (
     <>
-      <LanguageToolbar
-        selection={selection}
-        detectedLang={textTranslation.detectedLang}
-      />
+      <LanguageToolbar selection={selection} />
       <ScrollContent>
         {/* The photo gives way, so that the editor stays above the keyboard. */}
         {!isKeyboardOpen && (

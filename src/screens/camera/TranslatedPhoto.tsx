@@ -8,7 +8,7 @@ import { EyeIcon, TranslateIcon } from '@/components/icons';
 import { UserText } from '@/components/UserText';
 import type { Photo } from '@/device/photos';
 import type { Translation } from '@/storage/historyEntry';
-import { defineStyles, spacing, ThemeScope } from '@/theme';
+import { defineStyles, MIN_TARGET_SIZE, spacing, ThemeScope } from '@/theme';
 import { fitInside } from './cropGeometry';
 import {
   LABEL_LINE_HEIGHT,
@@ -17,7 +17,9 @@ import {
   type PhotoLabel,
 } from './layOutLabels';
 
-const MAX_HEIGHT_FRACTION = 0.55;
+const MAX_HEIGHT_FRACTION = 0.42;
+/** A photo that is low enough has the switch below it instead of over it. */
+const SWITCH_ROW_HEIGHT = MIN_TARGET_SIZE + 2 * spacing.sm;
 
 function Label({
   label: { text, angleRadians, fontSize, ...box },
@@ -56,9 +58,10 @@ export function TranslatedPhoto({
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const [isOriginalShown, setIsOriginalShown] = useState(false);
+  const maxHeight = window.height * MAX_HEIGHT_FRACTION;
   const size = fitInside(photo, {
     width: window.width - 2 * spacing.lg,
-    height: window.height * MAX_HEIGHT_FRACTION,
+    height: maxHeight,
   });
   const labels =
     recognition &&
@@ -69,8 +72,12 @@ export function TranslatedPhoto({
       size.width / recognition.width,
     );
 
+  const height = labels
+    ? Math.min(size.height + SWITCH_ROW_HEIGHT, maxHeight)
+    : size.height;
+
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { height }]}>
       <View
         accessible
         role="img"
@@ -98,7 +105,7 @@ export function TranslatedPhoto({
               : t('camera.showOriginal')
           }
           icon={isOriginalShown ? TranslateIcon : EyeIcon}
-          variant="plain"
+          style={styles.overlaySwitch}
           size="small"
           onPress={() => setIsOriginalShown(!isOriginalShown)}
         />
@@ -109,6 +116,7 @@ export function TranslatedPhoto({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  overlaySwitch: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
   // A photo's coordinates do not mirror with the interface.
   photo: { alignSelf: 'center', overflow: 'hidden', direction: 'ltr' },
 });

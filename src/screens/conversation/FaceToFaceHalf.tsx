@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { UserText } from '@/components/UserText';
+import { useLanguageStrings } from '@/i18n/useLanguageStrings';
 import type { ConversationSide } from '@/storage/historyEntry';
 import { getResultTextSize, spacing } from '@/theme';
 import { getTurnText } from './conversationSession';
@@ -21,11 +22,23 @@ export function FaceToFaceHalf({
   conversation: { state, turns },
   currentTurn,
 }: FaceToFaceHalfProps): ReactElement {
+  const t = useLanguageStrings(control.language);
   const lastTurn = turns.at(-1);
 
   function renderText(): ReactNode {
     if ('turn' in state && state.turn.side === side) return currentTurn;
-    if (!lastTurn) return null;
+    if (!lastTurn) {
+      return (
+        t && (
+          <UserText
+            text={t('conversation.emptyMessage')}
+            language={control.language}
+            size="large"
+            color="textSecondary"
+          />
+        )
+      );
+    }
     const { text, language } = getTurnText(lastTurn, side);
     const isOwnTurn = lastTurn.side === side;
     return (

@@ -1,5 +1,5 @@
 import { findLanguage } from '@tolka/contract';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -7,9 +7,8 @@ import { AppText } from '@/components/AppText';
 import { KeyboardIcon, MicrophoneIcon, StopIcon } from '@/components/icons';
 import { Touchable } from '@/components/Touchable';
 import { usePulse } from '@/components/usePulse';
-import { createI18n } from '@/i18n/createI18n';
-import { isInterfaceLanguage } from '@/i18n/interfaceLanguages';
 import { useLanguageName } from '@/i18n/useLanguageName';
+import { useLanguageStrings } from '@/i18n/useLanguageStrings';
 import { getTextDirection } from '@/text/direction';
 import { defineStyles, radii, spacing, ThemeScope, useTheme } from '@/theme';
 
@@ -40,15 +39,12 @@ function PulsingStopIcon(): ReactElement {
 
 /** The label is for the person who taps the button, so it is in their language. */
 function useSideLabel({ language, mode, isActive }: SideControl): string {
-  const sideI18n = useMemo(
-    () => (isInterfaceLanguage(language) ? createI18n(language) : null),
-    [language],
-  );
+  const t = useLanguageStrings(language);
   const nativeName = findLanguage(language)?.nativeName ?? language;
-  if (!sideI18n || !isActive) return nativeName;
+  if (!t || !isActive) return nativeName;
   return mode === 'recording'
-    ? sideI18n.t('actions.stop')
-    : `${sideI18n.t('conversation.yourTurn')} · ${nativeName}`;
+    ? t('actions.stop')
+    : `${t('conversation.yourTurn')} · ${nativeName}`;
 }
 
 export function SideButton(control: SideControl): ReactElement {
@@ -62,7 +58,12 @@ export function SideButton(control: SideControl): ReactElement {
   const InputIcon = mode === 'type' ? KeyboardIcon : MicrophoneIcon;
 
   return (
-    <View style={[styles.ring, isActive && !isRecording && styles.activeRing]}>
+    <View
+      style={[
+        styles.ring,
+        isActive && !isRecording && !isDisabled && styles.activeRing,
+      ]}
+    >
       <Touchable
         aria-label={
           isRecording

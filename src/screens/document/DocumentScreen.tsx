@@ -88,11 +88,7 @@ export function DocumentScreen(): ReactElement {
           <IconButton {...chooseAction} icon={FilePlusIcon} />
         )}
       </StackHeader>
-      <LanguageToolbar
-        selection={selection}
-        detectedLang={job?.translation?.detectedLang}
-        isDisabled={isRunning}
-      />
+      <LanguageToolbar selection={selection} isDisabled={isRunning} />
       {!job && (
         <NoticeView
           icon={FileTextIcon}

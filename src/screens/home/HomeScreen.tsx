@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TabHeader } from '@/components/Header';
 import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
@@ -15,11 +15,11 @@ import { RecentTranslations } from './RecentTranslations';
 import { ShortcutTiles } from './ShortcutTiles';
 import { useHomeTranslation } from './useHomeTranslation';
 
-/** On a shorter screen the tiles scroll with the content. */
-const MIN_HEIGHT_FOR_PINNED_TILES = 720;
+/** A shorter screen has the tiles above the recent translations. */
+const MIN_HEIGHT_FOR_BOTTOM_TILES = 800;
 /** The status bar, the language bar, the card's own rows and one result line. */
 const HEIGHT_AROUND_INPUT = 340;
-const INPUT_HEIGHTS = { oneLine: 32, empty: 76, maximum: 210 };
+const INPUT_HEIGHTS = { oneLine: 32, empty: 76, maximum: 156 };
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function HomeScreen(): ReactElement {
   );
 
   const isKeyboardOpen = keyboardHeight > 0;
-  const areTilesPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_TILES;
+  const areTilesAtBottom = height / fontScale >= MIN_HEIGHT_FOR_BOTTOM_TILES;
   const tiles = !isKeyboardOpen && <ShortcutTiles />;
   const maxInputHeight = Math.max(
     INPUT_HEIGHTS.oneLine * fontScale,
@@ -50,9 +50,9 @@ export function HomeScreen(): ReactElement {
   }
 
   return (
-    <Screen isTab footer={areTilesPinned && tiles}>
+    <Screen isTab>
       {isKeyboardOpen ? (
-        <View style={{ height: spacing.sm }} />
+        <View style={styles.topGap} />
       ) : (
         <TabHeader title={t('app.name')}>
           <SettingsButton />
@@ -80,14 +80,20 @@ export function HomeScreen(): ReactElement {
           isTyping={!home.isSubmitted}
         />
         {translation && <DefinitionLink translation={translation} />}
-        {!areTilesPinned && tiles}
+        {!areTilesAtBottom && tiles}
         {isEmpty && (
           <RecentTranslations
             pair={selection.pair}
             onSelectPhrase={home.submitText}
           />
         )}
+        {areTilesAtBottom && <View style={styles.bottom}>{tiles}</View>}
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  topGap: { height: spacing.sm },
+  bottom: { marginTop: 'auto' },
+});

@@ -89,7 +89,7 @@ export function InputCard({
           />
         )}
         <View style={styles.submitGroup}>
-          <AppText variant="footnote" color="textSecondary">
+          <AppText variant="tab" color="textSecondary">
             {t('home.counter', { length: text.length, limit: MAX_TEXT_LENGTH })}
           </AppText>
           <Button

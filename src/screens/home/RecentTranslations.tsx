@@ -1,17 +1,20 @@
 import { AUTO_DETECT, PHRASES } from '@tolka/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChatsCircleIcon } from '@/components/icons';
+import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListCell';
-import { MenuRow } from '@/components/MenuRow';
 import { SectionTitle } from '@/components/SectionTitle';
+import { Touchable } from '@/components/Touchable';
+import { UserText } from '@/components/UserText';
 import { useHistoryEntries } from '@/hooks/useHistory';
 import { PHRASE_LANGUAGE } from '@/services/downloadPhrases';
 import type { LanguagePair } from '@/text/languagePair';
+import { spacing } from '@/theme';
 import { HistoryRow } from '../shared/HistoryRow';
 
-const RECENT_COUNT = 3;
+const RECENT_COUNT = 2;
 const SUGGESTED_PHRASES = PHRASES.filter(({ id }) =>
   ['where-is-the-train-station', 'a-table-for-two-please'].includes(id),
 );
@@ -50,14 +53,31 @@ export function RecentTranslations({
       <SectionTitle title={t('home.suggestions')} />
       <ListGroup>
         {SUGGESTED_PHRASES.map(({ id, englishText }) => (
-          <MenuRow
+          <Touchable
             key={id}
-            icon={ChatsCircleIcon}
-            label={englishText}
+            style={styles.suggestion}
             onPress={() => onSelectPhrase(englishText)}
-          />
+          >
+            <IconTile icon={ChatsCircleIcon} />
+            <UserText
+              text={englishText}
+              language={PHRASE_LANGUAGE}
+              style={styles.suggestionText}
+            />
+          </Touchable>
         ))}
       </ListGroup>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  suggestionText: { flexShrink: 1 },
+});

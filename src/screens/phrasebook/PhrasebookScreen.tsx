@@ -66,5 +66,5 @@ export function PhrasebookScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  languageButton: { marginEnd: spacing.sm, marginVertical: spacing.xs },
+  languageButton: { marginEnd: spacing.sm },
 });

@@ -11,6 +11,7 @@ export const LICENCES = [
   { name: 'Whisper (OpenAI)', licence: 'MIT' },
   { name: 'eSpeak NG', licence: 'GPL-3.0-or-later' },
   { name: 'WordNet 3.1 (Princeton University)', licence: 'WordNet License' },
+  { name: 'CMU Pronouncing Dictionary', licence: 'BSD-2-Clause' },
   { name: 'Unicode CLDR', licence: 'Unicode-3.0' },
   { name: 'Plus Jakarta Sans', licence: 'OFL-1.1' },
   { name: 'Atkinson Hyperlegible Next', licence: 'OFL-1.1' },

@@ -11,6 +11,7 @@ import {
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { Dialog } from '@/components/Dialog';
 import { Toast } from '@/components/Toast';
 import { useAppRuntime } from '@/services/AppRuntime';
 import { type ColorScheme, spacing, ThemeScope, useTheme } from '@/theme';
@@ -25,11 +26,20 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-function CurrentToast(): ReactElement | null {
+/** Inside the screen, so that both take its colour scheme. */
+function ToastAndDialog(): ReactElement {
   const { ui } = useAppRuntime();
   const toast = useStore(ui, state => state.toast);
+  const dialog = useStore(ui, state => state.dialog);
   const dismissToast = useCallback(() => ui.setState({ toast: null }), [ui]);
-  return toast && <Toast content={toast} onDismiss={dismissToast} />;
+  return (
+    <>
+      {toast && <Toast content={toast} onDismiss={dismissToast} />}
+      {dialog && (
+        <Dialog {...dialog} onClose={() => ui.setState({ dialog: null })} />
+      )}
+    </>
+  );
 }
 
 function ScreenFrame({ isTab, footer, children }: ScreenProps): ReactElement {
@@ -57,7 +67,7 @@ function ScreenFrame({ isTab, footer, children }: ScreenProps): ReactElement {
       >
         <View style={styles.fill}>
           {children}
-          {isFocused && <CurrentToast />}
+          {isFocused && <ToastAndDialog />}
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

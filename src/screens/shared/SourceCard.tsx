@@ -16,7 +16,7 @@ import { usePlayback } from '@/hooks/usePlayback';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { spacing } from '@/theme';
 
-const COLLAPSED_LINE_COUNT = 4;
+const COLLAPSED_LINE_COUNT = 3;
 const MAX_EDITOR_HEIGHT = 160;
 
 interface SourceLanguage {

@@ -35,7 +35,7 @@ export function VoiceScreen(): ReactElement {
   const { pair } = selection;
   const canRecognize = useServedLanguage(pair.source)?.sttAvailable ?? false;
   const access = useMicrophoneAccess();
-  const voiceInput = useVoiceInput();
+  const voiceInput = useVoiceInput(pair.source);
   const { text } = voiceInput;
   const status = useStore(dictation.store, state => state.status);
   const isRecording = status === 'starting' || status === 'recording';
@@ -80,7 +80,7 @@ export function VoiceScreen(): ReactElement {
 
   async function toggleRecording(): Promise<void> {
     if (isRecording) dictation.stop();
-    else if (await access.request()) await voiceInput.record(pair.source);
+    else if (await access.request()) await voiceInput.record();
   }
 
   function renderContent(): ReactElement {
@@ -141,11 +141,7 @@ export function VoiceScreen(): ReactElement {
       }
     >
       <StackHeader title={t('modes.voice')} onLeave={goBack} />
-      <LanguageToolbar
-        selection={selection}
-        isDisabled={status !== 'idle'}
-        onSwap={() => voiceInput.setText('')}
-      />
+      <LanguageToolbar selection={selection} isDisabled={status !== 'idle'} />
       {renderContent()}
     </Screen>
   );

@@ -6,20 +6,24 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useAppRuntime } from '@/services/AppRuntime';
 
 export interface VoiceInput {
-  /** The last transcript, or the user's correction of it. */
+  /** The last transcript in this language, or the user's correction of it. */
   text: string;
   /** Why the last recording could not be transcribed. */
   error: unknown;
   setText(text: string): void;
-  record(language: string): Promise<void>;
+  record(): Promise<void>;
   retry(): Promise<void>;
 }
 
-export function useVoiceInput(): VoiceInput {
+export function useVoiceInput(language: string): VoiceInput {
   const { t } = useTranslation();
   const { dictation } = useAppRuntime();
   const { showToast } = useFeedback();
-  const [text, setText] = useState('');
+  const [textByLanguage, setTextByLanguage] = useState<Record<string, string>>(
+    {},
+  );
+  const setText = (text: string): void =>
+    setTextByLanguage({ [language]: text });
   const [error, setError] = useState<unknown>(null);
 
   function handleResult(result: DictationResult): void {
@@ -35,10 +39,10 @@ export function useVoiceInput(): VoiceInput {
   useRetryToast(error, retry);
 
   return {
-    text,
+    text: textByLanguage[language] ?? '',
     error,
     setText,
     retry,
-    record: language => dictation.record(language).then(handleResult),
+    record: () => dictation.record(language).then(handleResult),
   };
 }
