@@ -89,7 +89,10 @@ function hasLargeText(boxes: readonly Box[], scale: number): boolean {
 }
 
 /** Detects at a low resolution, and again if the text is sideways or small. */
-export async function detectLines(image: RgbImage, paddleOcr: PaddleOcr): Promise<Box[]> {
+export async function detectLines(
+  image: RgbImage,
+  paddleOcr: PaddleOcr,
+): Promise<Box[]> {
   const coarseScale = getScale(image, COARSE_PIXEL_COUNT);
   let boxes = await detectAtScale(image, coarseScale, paddleOcr);
 
@@ -98,7 +101,11 @@ export async function detectLines(image: RgbImage, paddleOcr: PaddleOcr): Promis
 
   if (coarseScale < 1 && !hasLargeText(boxes, coarseScale)) {
     const detectBoxes = isSideways ? detectSideways : detectAtScale;
-    boxes = await detectBoxes(image, getScale(image, FINE_PIXEL_COUNT), paddleOcr);
+    boxes = await detectBoxes(
+      image,
+      getScale(image, FINE_PIXEL_COUNT),
+      paddleOcr,
+    );
   }
   return boxes.map(box => refineBox(image, box));
 }
