@@ -9,6 +9,12 @@ import type { OcrJob, OcrJobResult } from './workerProtocol';
 /** A third of translation's CPU share; with less, jobs time out on a busy server. */
 const NICE_VALUE = 5;
 
+/** Make glibc return freed image buffers to the system instead of keeping them. */
+const MALLOC_SETTINGS = {
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: '1048576',
+};
+
 function killProcessGroup(leaderId: number): void {
   try {
     process.kill(-leaderId, 'SIGKILL');
@@ -30,7 +36,7 @@ export class OcrWorker {
   constructor() {
     this.child = fork(resolveWorkerPath('ocr'), {
       detached: true,
-      env: createChildEnvironment(),
+      env: createChildEnvironment(MALLOC_SETTINGS),
       execArgv: [],
       serialization: 'advanced',
       // A crash report could quote the recognised text.

@@ -13,6 +13,8 @@ const SKEW_STEP_DEGREES = 0.25;
 const MIN_DESKEW_ASPECT_RATIO = 2.5;
 const MAX_DESKEW_ASPECT_RATIO = 12;
 
+/** In a shorter line, one descender has as much ink as an adjacent line. */
+const MIN_TRIM_ASPECT_RATIO = 6;
 const EDGE_ROW_COUNT = 2;
 const MAX_TRIMMED_ROW_COUNT = LINE_HEIGHT / 3;
 /** Relative to the darkest row; accents and vowel marks have less ink than this. */
@@ -101,6 +103,9 @@ export function refineBox(image: RgbImage, box: Box): Box {
     maxBy(listSkewCandidates(aspectRatio), angle =>
       getSharpness(getProfile(angle)),
     ) ?? 0;
+
+  if (aspectRatio < MIN_TRIM_ASPECT_RATIO)
+    return { ...box, angle: box.angle + skew };
 
   const profile = getProfile(skew);
   const topTrim = (countForeignRows(profile) * box.height) / LINE_HEIGHT;

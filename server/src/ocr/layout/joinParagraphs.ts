@@ -1,4 +1,5 @@
 import { mergeBoxes } from '../geometry';
+import { endsWithPrice } from './prices';
 import {
   areParallel,
   getHorizontalOverlap,
@@ -17,9 +18,12 @@ const MAX_SIGN_ROW_COUNT = 4;
 const SENTENCE_END = /\p{Sentence_Terminal}["'”’»)」]?$/u;
 const UNFINISHED_END =
   /(?:[,，、،&]|\p{Letter}-|\b(?:the|of|to|and|or|for|with))$/iu;
-const PRICE_END =
-  /(?:^|\P{Letter})\p{Nd}[\p{Nd}.,:-]*\s?(?:\p{Sc}|[円元원]|zł|kr|Kč)?$|\p{Nd}\s?[円元원]$/u;
-const LIST_ITEM_START = /^(?:[•·▪*–-]\s|\p{Nd}{1,2}[.)]\s)/u;
+const FINISHED_END = new RegExp(`${SENTENCE_END.source}|[:：]$`, 'u');
+/** Thai has no punctuation, but its sentences are long runs of letters. */
+const PROSE_MARK = /\p{Terminal_Punctuation}(?!\p{Nd})|\p{Script=Thai}{30}/u;
+/** One or two words with a capital, as in `Green salad`. */
+const LIST_ITEM = /^\p{Uppercase_Letter}\p{Lowercase_Letter}\S*(?: \S+)?$/u;
+const BULLET_START = /^(?:[•·▪*–-]\s|\p{Nd}{1,2}[.)]\s)/u;
 const LOWERCASE_START = /^\p{Lowercase_Letter}/u;
 const UNSPACED_CHARACTER =
   /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Thai}\p{scx=Lao}\p{scx=Khmer}\p{scx=Myanmar}，：；]/u;
@@ -66,6 +70,37 @@ function isFull(row: TextBox, next: TextBox, columnWidth: number): boolean {
   return row.box.width + requiredWidth > columnWidth;
 }
 
+/** Running text has punctuation and mostly long, full rows. */
+function isProse(
+  rows: readonly TextBox[],
+  fullRows: readonly TextBox[],
+): boolean {
+  const longFullRows = fullRows.filter(
+    ({ box }) => box.width >= MIN_PROSE_WIDTH * box.height,
+  );
+  return (
+    longFullRows.length >= Math.max(2, rows.length / 2) &&
+    rows.some(({ text }) => PROSE_MARK.test(text)) &&
+    rows.filter(({ text }) => endsWithPrice(text)).length < rows.length / 3
+  );
+}
+
+/** Tells whether a sentence fills the first of `rows` and ends a few rows later. */
+function startsWrappedSentence(
+  rows: readonly TextBox[],
+  fullRows: readonly TextBox[],
+): boolean {
+  const lastIndex = rows.findIndex(({ text }) => SENTENCE_END.test(text));
+  const wrappedRows = rows.slice(0, lastIndex);
+  return (
+    lastIndex > 0 &&
+    lastIndex < MAX_SIGN_ROW_COUNT &&
+    wrappedRows.every(
+      row => fullRows.includes(row) && !LIST_ITEM.test(row.text),
+    )
+  );
+}
+
 /** Splits a stack of adjacent rows into sentences, paragraphs and list items. */
 function splitStack(rows: readonly TextBox[]): TextBox[][] {
   const columnWidth = Math.max(...rows.map(row => row.box.width));
@@ -73,32 +108,17 @@ function splitStack(rows: readonly TextBox[]): TextBox[][] {
     const next = rows[index + 1];
     return next && isFull(row, next, columnWidth);
   });
-  const isProse =
-    rows.some(row =>
-      /\p{Terminal_Punctuation}(?!\p{Nd})|\p{Script=Thai}{20}/u.test(row.text),
-    ) &&
-    rows.filter(row => PRICE_END.test(row.text)).length < rows.length / 3 &&
-    fullRows.filter(({ box }) => box.width >= MIN_PROSE_WIDTH * box.height)
-      .length >= Math.max(2, rows.length / 2);
+  const isRunningText = isProse(rows, fullRows);
   const isLowercaseList = rows.every(row => LOWERCASE_START.test(row.text));
 
   return groupConsecutive(rows, (previous, row, rowIndex) => {
-    if (LIST_ITEM_START.test(row.text)) return false;
-    if (isProse && fullRows.includes(previous)) return true;
-    if (
-      PRICE_END.test(previous.text) ||
-      SENTENCE_END.test(previous.text) ||
-      /[:：]$/.test(previous.text)
-    )
+    if (BULLET_START.test(row.text)) return false;
+    if (isRunningText && fullRows.includes(previous)) return true;
+    if (endsWithPrice(previous.text) || FINISHED_END.test(previous.text))
       return false;
     if (UNFINISHED_END.test(previous.text)) return true;
     if (LOWERCASE_START.test(row.text) && !isLowercaseList) return true;
-    // Letter case does not help: look for the end of a sentence that starts above.
-    const nextRows = rows.slice(rowIndex, rowIndex + MAX_SIGN_ROW_COUNT - 1);
-    return (
-      fullRows.includes(previous) &&
-      nextRows.some(({ text }) => SENTENCE_END.test(text))
-    );
+    return startsWrappedSentence(rows.slice(rowIndex - 1), fullRows);
   });
 }
 

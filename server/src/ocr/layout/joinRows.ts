@@ -1,5 +1,6 @@
 import { mergeBoxes } from '../geometry';
 import { countLetters, isRightToLeft } from '../scripts';
+import { isNumeric } from './prices';
 import {
   areParallel,
   getHorizontalOverlap,
@@ -11,19 +12,15 @@ import {
 /** Distances are in line heights. */
 const MAX_WORD_GAP = 0.7;
 const MIN_VERTICAL_OVERLAP = 0.5;
-/** A currency or unit, as in `12 zł`, `850円` or `CHF 9.50`. */
-const MAX_UNIT_LENGTH = 3;
+
+/** The dots of a leader that the boxes of a dish and its price still hold. */
+const LEADER_REMAINDER = /(?:[.…]+ | )[.…][.… ]*(?=\p{Sc}?\p{Nd})/gu;
 
 interface Neighbor {
   item: TextBox;
   /** In line heights. */
   gap: number;
   isOnLeft: boolean;
-}
-
-/** Tells whether `text` is a price, a time or a count, with no words of its own. */
-function isNumeric(text: string): boolean {
-  return /\p{Nd}/u.test(text) && countLetters(text) <= MAX_UNIT_LENGTH;
 }
 
 /** Lists the items in the same row as `item`, nearest first. */
@@ -78,7 +75,10 @@ function mergeRow(
   });
   const ordered = isReversed ? leftToRight.toReversed() : leftToRight;
   return {
-    text: ordered.map(item => item.text).join(' '),
+    text: ordered
+      .map(item => item.text)
+      .join(' ')
+      .replace(LEADER_REMAINDER, ' '),
     box: mergeBoxes(items.map(item => item.box)),
   };
 }

@@ -1,11 +1,12 @@
 import { type Box, flipBox } from '../geometry';
 import { cropLine, type LineImage } from '../image/cropLine';
+import { eraseDotLeaders } from '../image/eraseDotLeaders';
 import type { RgbImage } from '../image/RgbImage';
 import { EMPTY_READING, type Reading } from './Reading';
 
 const SAMPLE_COUNT = 3;
-/** About twenty Latin letters; a longer sample adds time but no certainty. */
-const MAX_SAMPLE_ASPECT_RATIO = 8;
+/** About fifteen Latin letters; a longer sample adds time but no certainty. */
+const MAX_SAMPLE_ASPECT_RATIO = 6;
 
 export interface TextLine {
   box: Box;
@@ -17,14 +18,18 @@ export interface TextLine {
 }
 
 export function createTextLine(photo: RgbImage, box: Box): TextLine {
-  return { box, image: cropLine(photo, box), tesseractReading: EMPTY_READING };
+  return {
+    box,
+    image: eraseDotLeaders(cropLine(photo, box)),
+    tesseractReading: EMPTY_READING,
+  };
 }
 
 /** Turns the line by 180 degrees, which discards its readings. */
 export function flipTextLine({ box, image }: TextLine): TextLine {
   return {
     box: flipBox(box),
-    image: { ...image, pixels: image.pixels.toReversed() },
+    image: eraseDotLeaders({ ...image, pixels: image.pixels.toReversed() }),
     tesseractReading: EMPTY_READING,
   };
 }

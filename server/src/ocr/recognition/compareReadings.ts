@@ -1,4 +1,8 @@
-import { countLetters, countScriptLetters } from '../scripts';
+import {
+  countLetters,
+  countScriptLetters,
+  LATIN_LOOKALIKE_SCRIPTS,
+} from '../scripts';
 import type { Reading } from './Reading';
 import type { TextLine } from './TextLine';
 
@@ -10,6 +14,8 @@ const DICTIONARY_CONFIDENCE = 0.94;
 /** Models read unknown letters as Latin ones, so other letters are better evidence. */
 const NON_LATIN_BONUS = 0.1;
 
+const MAX_USUAL_ACCENT_SHARE = 0.2;
+
 /** How Cyrillic and Greek come out of a Latin model: `pecTopaH`, `CMETAHA`. */
 const LOOKALIKE_PATTERN = /[a-z][A-Z]|\b[ABCEHIKMNOPTXYZ]{4,}\b/;
 
@@ -19,6 +25,15 @@ function hasNonAsciiLetters(text: string): boolean {
 
 function hasNonLatinLetters(text: string): boolean {
   return countLetters(text) > countScriptLetters(text, 'Latn');
+}
+
+/** Vietnamese comes out of the Latin model as text with many wrong accents. */
+function mayBeMisreadAsLatin(text: string): boolean {
+  const accentCount = text.normalize('NFD').match(/\p{Mark}/gu)?.length ?? 0;
+  return (
+    LOOKALIKE_PATTERN.test(text) ||
+    accentCount > MAX_USUAL_ACCENT_SHARE * countLetters(text)
+  );
 }
 
 /** Removes what PP-OCR gets wrong in Latin text: accents, spaces and O for 0. */
@@ -45,8 +60,27 @@ export function needsPaddleReading(
   { text, confidence }: Reading,
   script: string,
 ): boolean {
-  if (!hasNonAsciiLetters(text)) return confidence < CERTAIN_CONFIDENCE;
+  // The Cyrillic and Greek models can misread English as their own script.
+  if (
+    !hasNonAsciiLetters(text) ||
+    (LATIN_LOOKALIKE_SCRIPTS.includes(script) && hasNonLatinLetters(text))
+  )
+    return confidence < CERTAIN_CONFIDENCE;
   return script === 'Hans' || confidence < PLAUSIBLE_CONFIDENCE;
+}
+
+/** PP-OCR writes letters that it lacks as ASCII, and can be certain of the result. */
+function isAsciiImitation(
+  paddleReading: Reading,
+  { text, confidence }: Reading,
+): boolean {
+  if (hasNonAsciiLetters(paddleReading.text) || !hasNonAsciiLetters(text))
+    return false;
+  return (
+    confidence >= CERTAIN_CONFIDENCE ||
+    (confidence >= PLAUSIBLE_CONFIDENCE &&
+      paddleReading.confidence < DICTIONARY_CONFIDENCE)
+  );
 }
 
 /** Picks between the readings of Tesseract and PP-OCR. */
@@ -56,7 +90,8 @@ export function getBestReading({
 }: TextLine): Reading {
   if (
     !paddleReading ||
-    paddleReading.confidence <= tesseractReading.confidence
+    paddleReading.confidence <= tesseractReading.confidence ||
+    isAsciiImitation(paddleReading, tesseractReading)
   ) {
     return tesseractReading;
   }
@@ -81,7 +116,7 @@ export function isScriptKnown(line: TextLine): boolean {
   if (hasNonLatinLetters(text) || countLetters(text) === 0)
     return confidence >= PLAUSIBLE_CONFIDENCE;
   // PP-OCR's confidence does not count: it is high on Greek and Cyrillic too.
-  const minConfidence = LOOKALIKE_PATTERN.test(text)
+  const minConfidence = mayBeMisreadAsLatin(text)
     ? DICTIONARY_CONFIDENCE
     : CERTAIN_CONFIDENCE;
   return line.tesseractReading.confidence >= minConfidence;

@@ -15,10 +15,11 @@ const MIN_GAIN = 0.05;
 /** Most photos are upright, so the other orientation must be clearly better. */
 const FLIPPED_SCORE_FACTOR = 0.9;
 
-/** Scripts that a model can mistake for each other are in the same group. */
+/** Probed in order, until one is conclusive. Similar scripts compete in one group. */
 const SCRIPT_GROUPS: readonly (readonly string[])[] = [
   ['Arab', 'Deva', 'Thai', 'Kore'],
-  ['Cyrl', 'Grek', 'Hebr', 'Latn'],
+  ['Cyrl', 'Grek', 'Hebr'],
+  ['Latn'],
   HAN_SCRIPTS,
 ];
 

@@ -1,30 +1,20 @@
 import type { Box } from '../geometry';
 import type { RgbImage } from '../image/RgbImage';
 import type { TextBox } from '../layout/TextBox';
-import { HAN_SCRIPTS } from '../scripts';
+import { HAN_SCRIPTS, LATIN_LOOKALIKE_SCRIPTS } from '../scripts';
 import { sumBy } from '../statistics';
-import {
-  getBestReading,
-  isNonLatinText,
-  isScriptKnown,
-} from './compareReadings';
+import { getBestReading, isScriptKnown } from './compareReadings';
 import { guessPage } from './guessPage';
 import type { PaddleOcr } from './PaddleOcr';
+import { PageReader } from './PageReader';
 import { probeModels } from './probeModels';
 import type { Reading } from './Reading';
-import { readLines } from './readLines';
 import type { TesseractModel } from './tesseractModels';
-import {
-  createTextLine,
-  flipTextLine,
-  selectSamples,
-  type TextLine,
-} from './TextLine';
+import { selectSamples, type TextLine } from './TextLine';
 
 const MIN_PAGE_CONFIDENCE = 0.6;
 const MIN_UNKNOWN_SHARE = 0.15;
-/** Text that reads as fair Latin can only be in one of these scripts. */
-const LATIN_LOOKALIKE_SCRIPTS = ['Latn', 'Cyrl', 'Grek'];
+
 const MIN_LOOKALIKE_CONFIDENCE = 0.6;
 
 const MIN_TEXT_CONFIDENCE = 0.4;
@@ -44,7 +34,8 @@ function getMeanConfidence(lines: readonly TextLine[]): number {
 }
 
 function isLegible({ text, confidence }: Reading): boolean {
-  const characterCount = text.match(/[\p{Letter}\p{Number}]/gu)?.length ?? 0;
+  const characterCount =
+    text.match(/[\p{Letter}\p{Number}\p{Sc}]/gu)?.length ?? 0;
   if (characterCount === 0) return false;
   return characterCount > MAX_SHORT_TEXT_LENGTH
     ? confidence >= MIN_TEXT_CONFIDENCE
@@ -64,7 +55,7 @@ function canComplement(
 
 /** Looks for the other script of a bilingual sign, or for a better Latin lookalike. */
 async function findSecondModel(
-  lines: readonly TextLine[],
+  { lines, usedModels }: PageReader,
   models: readonly TesseractModel[],
 ): Promise<TesseractModel | undefined> {
   const unknownLines = lines.filter(line => !isScriptKnown(line));
@@ -74,9 +65,13 @@ async function findSecondModel(
   const looksLatin = samples.every(
     line => getBestReading(line).confidence >= MIN_LOOKALIKE_CONFIDENCE,
   );
-  const candidates = models.filter(
-    ({ script }) => !looksLatin || LATIN_LOOKALIKE_SCRIPTS.includes(script),
-  );
+  const candidates = models
+    .filter(model =>
+      usedModels.every(usedModel => canComplement(model, usedModel)),
+    )
+    .filter(
+      ({ script }) => !looksLatin || LATIN_LOOKALIKE_SCRIPTS.includes(script),
+    );
   return (await probeModels(samples, candidates, { includesFlipped: false }))
     ?.model;
 }
@@ -89,36 +84,29 @@ export async function recognizeLines(
   paddleOcr: PaddleOcr,
 ): Promise<TextBox[]> {
   if (boxes.length === 0) return [];
-  let lines = boxes.map(box => createTextLine(photo, box));
-  let unusedModels = models;
-  const readWith = async (
-    model: TesseractModel,
-    isFlipped: boolean,
-  ): Promise<void> => {
-    if (isFlipped) lines = lines.map(flipTextLine);
-    const pendingLines = lines.filter(line => !isNonLatinText(line));
-    lines = [
-      ...lines.filter(isNonLatinText),
-      ...(await readLines(pendingLines, model, paddleOcr)),
-    ];
-    unusedModels = unusedModels.filter(other => canComplement(other, model));
-  };
+  const page = new PageReader(photo, boxes, paddleOcr);
 
-  const guess = await guessPage(selectSamples(lines), models, paddleOcr);
-  if (guess.model) await readWith(guess.model, guess.isUpsideDown);
+  const guess = await guessPage(selectSamples(page.lines), models, paddleOcr);
+  if (guess.isUpsideDown) page.flipLines();
+  if (guess.model) await page.readLines(guess.model);
 
-  if (getMeanConfidence(lines) < MIN_PAGE_CONFIDENCE) {
-    const match = await probeModels(selectSamples(lines), models, {
+  let mayHaveSecondScript = true;
+  if (getMeanConfidence(page.lines) < MIN_PAGE_CONFIDENCE) {
+    const match = await probeModels(selectSamples(page.lines), models, {
       includesFlipped: true,
     });
-    if (match) await readWith(match.model, match.isFlipped);
-    else unusedModels = [];
+    if (match?.isFlipped) page.flipLines();
+    if (match) await page.readLines(match.model);
+    mayHaveSecondScript = match !== undefined;
   }
 
-  const secondModel = await findSecondModel(lines, unusedModels);
-  if (secondModel) await readWith(secondModel, false);
+  if (mayHaveSecondScript) {
+    const secondModel = await findSecondModel(page, models);
+    if (secondModel) await page.readLines(secondModel);
+  }
 
-  return lines
+  await page.retryDoubtfulLines();
+  return page.lines
     .map(line => ({ box: line.box, ...getBestReading(line) }))
     .filter(isLegible);
 }

@@ -15,6 +15,13 @@ const TSV_COLUMN_COUNT = 12;
 const TSV_WORD_LEVEL = '5';
 const SINGLE_LINE_MODE = '7';
 
+const ENVIRONMENT = {
+  // OpenMP threads slow Tesseract down on images as small as a line.
+  OMP_THREAD_LIMIT: '1',
+  // Huge pages save most of the page faults of loading a large model.
+  GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1',
+};
+
 /** Encodes the lines as the pages of one TIFF file, so that one run reads all. */
 function encodePages(lines: readonly LineImage[]): Promise<Buffer> {
   const width = Math.max(...lines.map(line => line.width)) + 2 * PAGE_MARGIN;
@@ -92,7 +99,7 @@ async function runTesseract(
     ],
     {
       input: await encodePages(lines),
-      environment: { OMP_THREAD_LIMIT: '1' },
+      environment: ENVIRONMENT,
       // An abort ends the worker's whole process group.
       signal: new AbortController().signal,
     },
@@ -117,8 +124,9 @@ export async function readWithTesseract(
   model: TesseractModel,
 ): Promise<Reading[]> {
   if (lines.length === 0) return [];
-  if (sumBy(lines, line => line.width) <= MAX_SINGLE_PROCESS_WIDTH)
-    return runTesseract(lines, model);
+  const isDense = sumBy(lines, line => line.width) > MAX_SINGLE_PROCESS_WIDTH;
+  // The Latin model takes three times the memory of any other, so it runs alone.
+  if (!isDense || model.name === 'Latin') return runTesseract(lines, model);
   const middleIndex = Math.ceil(lines.length / 2);
   const halves = [lines.slice(0, middleIndex), lines.slice(middleIndex)];
   return (

@@ -9,40 +9,21 @@ export interface TesseractModel {
   textPattern?: RegExp;
 }
 
-/** The scripts that a complete installation reads, with their script models. */
-const REQUIRED_MODEL_NAMES: Record<string, string> = {
-  Latn: 'Latin',
-  Cyrl: 'Cyrillic',
-  Grek: 'Greek',
-  Arab: 'Arabic',
-  Hebr: 'Hebrew',
-  Deva: 'Devanagari',
-  Thai: 'Thai',
-  Hans: 'HanS',
-  Hant: 'HanT',
-  Jpan: 'Japanese',
-  Kore: 'Hangul',
-};
-
-const SCRIPT_MODEL_NAMES: Record<string, string> = {
-  ...REQUIRED_MODEL_NAMES,
-  Armn: 'Armenian',
-  Beng: 'Bengali',
-  Ethi: 'Ethiopic',
-  Geor: 'Georgian',
-  Gujr: 'Gujarati',
-  Guru: 'Gurmukhi',
-  Khmr: 'Khmer',
-  Knda: 'Kannada',
-  Laoo: 'Lao',
-  Mlym: 'Malayalam',
-  Mymr: 'Myanmar',
-  Orya: 'Oriya',
-  Sinh: 'Sinhala',
-  Taml: 'Tamil',
-  Telu: 'Telugu',
-  Tibt: 'Tibetan',
-};
+/** The main models of a complete installation. */
+const REQUIRED_MODELS = [
+  { name: 'Latin', script: 'Latn', packageSuffix: 'script-latn' },
+  { name: 'Cyrillic', script: 'Cyrl', packageSuffix: 'script-cyrl' },
+  { name: 'Greek', script: 'Grek', packageSuffix: 'script-grek' },
+  { name: 'Arabic', script: 'Arab', packageSuffix: 'script-arab' },
+  { name: 'Hebrew', script: 'Hebr', packageSuffix: 'script-hebr' },
+  { name: 'Devanagari', script: 'Deva', packageSuffix: 'script-deva' },
+  { name: 'Thai', script: 'Thai', packageSuffix: 'script-thai' },
+  { name: 'HanS', script: 'Hans', packageSuffix: 'script-hans' },
+  // It reads better than the script model, HanT.
+  { name: 'chi_tra', script: 'Hant', packageSuffix: 'chi-tra' },
+  { name: 'Japanese', script: 'Jpan', packageSuffix: 'script-jpan' },
+  { name: 'Hangul', script: 'Kore', packageSuffix: 'script-hang' },
+];
 
 /** Models for text that the model of its script cannot read. */
 const SUPPLEMENTARY_MODELS = [
@@ -61,6 +42,28 @@ const SUPPLEMENTARY_MODELS = [
     packageSuffix: 'script-jpan-vert',
   },
 ];
+
+const SCRIPT_MODEL_NAMES: Record<string, string> = {
+  ...Object.fromEntries(
+    REQUIRED_MODELS.map(({ script, name }) => [script, name]),
+  ),
+  Armn: 'Armenian',
+  Beng: 'Bengali',
+  Ethi: 'Ethiopic',
+  Geor: 'Georgian',
+  Gujr: 'Gujarati',
+  Guru: 'Gurmukhi',
+  Khmr: 'Khmer',
+  Knda: 'Kannada',
+  Laoo: 'Lao',
+  Mlym: 'Malayalam',
+  Mymr: 'Myanmar',
+  Orya: 'Oriya',
+  Sinh: 'Sinhala',
+  Taml: 'Tamil',
+  Telu: 'Telugu',
+  Tibt: 'Tibetan',
+};
 
 /** Language models have ISO 639 names, which `Intl` maps to BCP-47: `deu` to `de`. */
 export function getModelLanguage(modelName: string): Language | undefined {
@@ -91,13 +94,17 @@ function findLanguageModel(
 ): TesseractModel | undefined {
   const script = findLanguage(language)?.script;
   if (!script) return undefined;
-  // Script models also read the English on a sign, so they come first, except
-  // for Latin: that model is 20 times larger than a language's and slow to load.
   const name = installedNames.find(
-    candidate =>
-      script === 'Latn' && getModelLanguage(candidate)?.code === language,
+    candidate => getModelLanguage(candidate)?.code === language,
   );
-  return name ? { name, script } : findScriptModel(script, installedNames);
+  // A script's model also reads the English on a sign, so it comes first, except
+  // for Latin: that model is 20 times larger than a language's and slow to load.
+  const prefersScriptModel =
+    script !== 'Latn' &&
+    installedNames.includes(SCRIPT_MODEL_NAMES[script] ?? '');
+  return name && !prefersScriptModel
+    ? { name, script }
+    : findScriptModel(script, installedNames);
 }
 
 /**
@@ -129,13 +136,7 @@ export function selectModels(
 export function listMissingPackages(
   installedNames: readonly string[],
 ): string[] {
-  const scriptModels = Object.entries(REQUIRED_MODEL_NAMES).map(
-    ([script, name]) => ({
-      name,
-      packageSuffix: `script-${script === 'Kore' ? 'hang' : script.toLowerCase()}`,
-    }),
-  );
-  return [...scriptModels, ...SUPPLEMENTARY_MODELS]
+  return [...REQUIRED_MODELS, ...SUPPLEMENTARY_MODELS]
     .filter(({ name }) => !installedNames.includes(name))
     .map(({ packageSuffix }) => `tesseract-ocr-${packageSuffix}`);
 }

@@ -45,7 +45,7 @@ export function renderImage(
     width = 800,
     height = 400,
     fontSize = 36,
-    fontFamily = 'Noto Sans',
+    fontFamily = 'Noto Sans, Noto Serif Thai',
   } = options;
   const { color = '#222', background = '#f4f0e6' } = options;
   const elements = items.map(item => {
