@@ -85,6 +85,8 @@ export function createChildEnvironment(
     LC_ALL: 'C.UTF-8',
     // ONNX Runtime otherwise stores a device ID and reports usage to Microsoft.
     ORT_DISABLE_TELEMETRY: '1',
+    // espeak-ng otherwise creates directories in its search for a sound server.
+    PULSE_SERVER: 'unix:/dev/null',
     ...variables,
   };
 }
