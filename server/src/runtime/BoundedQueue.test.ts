@@ -1,5 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
-import { BoundedQueue } from './BoundedQueue';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { BoundedQueue, MAX_WAIT_MS } from './BoundedQueue';
 
 const { signal } = new AbortController();
 
@@ -10,11 +10,17 @@ function createBusyQueue() {
     maxWaitingCount: 1,
   });
   let finishTask;
-  queue.run(() => new Promise(resolve => (finishTask = resolve)), signal);
-  return { queue, finishTask };
+  const runningTask = queue.run(
+    () => new Promise(resolve => (finishTask = resolve)),
+    signal,
+  );
+  return { queue, runningTask, finishTask };
 }
 
 describe('BoundedQueue', () => {
+  beforeEach(() => void vi.useFakeTimers());
+  afterEach(() => void vi.useRealTimers());
+
   it('runs a waiting task when a slot frees', async () => {
     const { queue, finishTask } = createBusyQueue();
     const result = queue.run(async () => 'second', signal);
@@ -28,6 +34,20 @@ describe('BoundedQueue', () => {
     await expect(queue.run(async () => {}, signal)).rejects.toMatchObject({
       code: 'rate_limited',
     });
+  });
+
+  it('refuses a task that has waited for MAX_WAIT_MS', async () => {
+    const { queue } = createBusyQueue();
+    const result = queue.run(async () => {}, signal);
+    vi.advanceTimersByTime(MAX_WAIT_MS);
+    await expect(result).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  it('lets a task run for longer than MAX_WAIT_MS', async () => {
+    const { runningTask, finishTask } = createBusyQueue();
+    vi.advanceTimersByTime(MAX_WAIT_MS);
+    finishTask('result');
+    await expect(runningTask).resolves.toBe('result');
   });
 
   it('drops a waiting task whose signal aborts', async () => {

@@ -1,5 +1,9 @@
+import { REQUEST_TIMEOUT_MS } from '@tolka/contract';
 import PQueue from 'p-queue';
 import { ServiceError } from '../ServiceError';
+
+/** A task that starts later might miss its deadline, so it is refused as busy. */
+export const MAX_WAIT_MS = REQUEST_TIMEOUT_MS / 2;
 
 export interface BoundedQueueOptions {
   name: string;
@@ -16,8 +20,9 @@ export class BoundedQueue {
   }
 
   /**
-   * Rejects with `rate_limited` if the queue is full. An abort rejects at once
-   * and frees the task's slot, so a running task must stop on `signal` too.
+   * Rejects with `rate_limited` if the queue is full or the task waits for
+   * `MAX_WAIT_MS`. An abort rejects at once and frees the task's slot, so a
+   * running task must stop on `signal` too.
    */
   async run<Result>(
     task: () => Promise<Result>,
@@ -30,6 +35,20 @@ export class BoundedQueue {
         `${name} queue is full (${maxWaitingCount} waiting)`,
       );
     }
-    return this.queue.add(task, { signal });
+
+    const waitController = new AbortController();
+    const waitTimer = setTimeout(() => {
+      const message = `${name} queue had no free slot for ${MAX_WAIT_MS} ms`;
+      waitController.abort(new ServiceError('rate_limited', message));
+    }, MAX_WAIT_MS);
+    const startTask = (): Promise<Result> => {
+      clearTimeout(waitTimer);
+      return task();
+    };
+    return this.queue
+      .add(startTask, {
+        signal: AbortSignal.any([signal, waitController.signal]),
+      })
+      .finally(() => clearTimeout(waitTimer));
   }
 }
