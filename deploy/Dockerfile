@@ -5,6 +5,7 @@ WORKDIR /source
 COPY .npmrc package.json package-lock.json ./
 COPY contract contract
 COPY server server
+COPY deploy deploy
 RUN npm ci --workspace server --workspace contract
 RUN npm run package:server -- /opt/tolka
 WORKDIR /opt/tolka

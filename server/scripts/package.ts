@@ -14,6 +14,7 @@ const COPIED_PATHS = [
   'contract/package.json',
   'server/package.json',
   'server/data',
+  'deploy',
 ];
 
 const [, , directoryArgument] = process.argv;
