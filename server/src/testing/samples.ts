@@ -13,7 +13,7 @@ export interface Sample {
 
 const NOUNS = [
   ['dog', 'perro'],
-  ['horse', 'caballo'],
+  ['church', 'iglesia'],
   ['garden', 'jardín'],
   ['window', 'ventana'],
   ['bridge', 'puente'],

@@ -16,6 +16,7 @@ export interface Outcome {
   kind: SampleKind;
   /** `correct`, `incorrect`, an error code of the API or one of Node's. */
   result: string;
+  errorMessage?: string;
   durationMs: number;
 }
 
@@ -45,12 +46,14 @@ export async function replayExchange(
   { kind, request, expectedBytes }: Exchange,
 ): Promise<Outcome> {
   const startTime = performance.now();
-  const result = await sendRequest(serverUrl, request).then(
-    ({ errorCode, bytes }) =>
-      errorCode ?? (bytes.equals(expectedBytes) ? 'correct' : 'incorrect'),
-    (error: NodeJS.ErrnoException) => error.code ?? error.name,
+  const verdict = await sendRequest(serverUrl, request).then(
+    ({ errorCode, body, bytes }) =>
+      errorCode
+        ? { result: errorCode, errorMessage: body.error.message }
+        : { result: bytes.equals(expectedBytes) ? 'correct' : 'incorrect' },
+    (error: NodeJS.ErrnoException) => ({ result: error.code ?? error.name }),
   );
-  return { kind, result, durationMs: performance.now() - startTime };
+  return { kind, ...verdict, durationMs: performance.now() - startTime };
 }
 
 export interface Workload {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseWav } from '../audio/parseWav';
+import { ENGINE_SAMPLE_RATE } from '../SpeechEngine';
 
 /** Installed by Debian's pocketsphinx-testdata. */
 const DATA_DIRECTORY = '/usr/share/pocketsphinx/test/data';
@@ -39,4 +40,17 @@ export function readRecording(referenceText: string): Recording {
   );
   if (!recording) throw new Error(`no recording of "${referenceText}"`);
   return recording;
+}
+
+/** Cuts a clip from the recordings played in a loop. */
+export function createClip(
+  recordings: Recording[],
+  startSeconds: number,
+  durationSeconds: number,
+): Int16Array {
+  const loop = recordings.flatMap(({ samples }) => Array.from(samples));
+  return new Int16Array(durationSeconds * ENGINE_SAMPLE_RATE).map(
+    (_, index) =>
+      loop[(startSeconds * ENGINE_SAMPLE_RATE + index) % loop.length] ?? 0,
+  );
 }
