@@ -9,13 +9,6 @@ const UNICODE_SCRIPTS: Record<string, string[]> = {
 export const RIGHT_TO_LEFT_SCRIPTS: readonly string[] = ['Arab', 'Hebr'];
 export const HAN_SCRIPTS: readonly string[] = ['Hans', 'Hant', 'Jpan'];
 
-/** Text that reads as fair Latin can only be in one of these scripts. */
-export const LATIN_LOOKALIKE_SCRIPTS: readonly string[] = [
-  'Latn',
-  'Cyrl',
-  'Grek',
-];
-
 export function countLetters(text: string): number {
   return text.match(/\p{Letter}/gu)?.length ?? 0;
 }

@@ -1,14 +1,14 @@
 import { type Box, rotatePoint } from '../geometry';
 import { maxBy } from '../statistics';
-import { cropLine, LINE_HEIGHT, type LineImage } from './cropLine';
+import { LINE_HEIGHT } from './cropLine';
+import { getInkProfile, getStripProfiles, projectInk } from './inkProfile';
 import type { RgbImage } from './RgbImage';
 
-/** Ink profiles need few columns, so a long line is squeezed to this width. */
-const MAX_PROFILE_WIDTH = 384;
-const STRIP_WIDTH = 8;
-
-const MAX_SKEW_DEGREES = 5;
-const SKEW_STEP_DEGREES = 0.25;
+/** From -5 to 5 degrees. It leaves out 0, which no interpolation blurs and so would always win. */
+const SKEW_CANDIDATES = Array.from(
+  { length: 40 },
+  (_, index) => ((index - 19.5) / 4) * (Math.PI / 180),
+);
 /** Shorter lines have too little baseline to measure; longer ones are level already. */
 const MIN_DESKEW_ASPECT_RATIO = 2.5;
 const MAX_DESKEW_ASPECT_RATIO = 12;
@@ -20,62 +20,16 @@ const MAX_TRIMMED_ROW_COUNT = LINE_HEIGHT / 3;
 /** Relative to the darkest row; accents and vowel marks have less ink than this. */
 const MIN_FOREIGN_INK = 0.15;
 
-/** Sums the ink of each row, for each vertical strip of the line. */
-function getStripProfiles({
-  pixels,
-  width,
-  height,
-}: LineImage): Float32Array[] {
-  const stripCount = Math.ceil(width / STRIP_WIDTH);
-  const profiles = Array.from(
-    { length: stripCount },
-    () => new Float32Array(height),
-  );
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      profiles[Math.floor(x / STRIP_WIDTH)]![y]! +=
-        255 - pixels[y * width + x]!;
-    }
-  }
-  return profiles;
-}
-
-/** Adds up the strips along a slope that descends by `drop` rows over the whole line. */
-function projectInk(strips: readonly Float32Array[], drop: number): number[] {
-  const profile = new Array<number>(LINE_HEIGHT).fill(0);
-  for (const [index, strip] of strips.entries()) {
-    const offset = ((index + 0.5) / strips.length - 0.5) * drop;
-    const rowOffset = Math.floor(offset);
-    const fraction = offset - rowOffset;
-    for (let y = 0; y < LINE_HEIGHT; y++) {
-      profile[y]! +=
-        (strip[y + rowOffset] ?? 0) * (1 - fraction) +
-        (strip[y + rowOffset + 1] ?? 0) * fraction;
-    }
-  }
-  return profile;
-}
+const MARGIN_ROW_COUNT = 8;
+/** Relative to the darkest row. */
+const MIN_MARK_INK = 0.04;
+const MAX_MARK_INK = 0.4;
 
 /** A level baseline shows as a step in the profile. */
 function getSharpness(profile: readonly number[]): number {
   return profile.reduce(
     (sum, ink, y) => sum + (ink - (profile[y - 1] ?? 0)) ** 2,
     0,
-  );
-}
-
-function listSkewCandidates(aspectRatio: number): number[] {
-  if (
-    aspectRatio < MIN_DESKEW_ASPECT_RATIO ||
-    aspectRatio > MAX_DESKEW_ASPECT_RATIO
-  )
-    return [0];
-  const stepCount = MAX_SKEW_DEGREES / SKEW_STEP_DEGREES;
-  // The half step leaves out 0, which no interpolation blurs and so would always win.
-  return Array.from(
-    { length: 2 * stepCount },
-    (_, index) =>
-      ((index - stepCount + 0.5) * SKEW_STEP_DEGREES * Math.PI) / 180,
   );
 }
 
@@ -90,35 +44,72 @@ function countForeignRows(profile: readonly number[]): number {
   return isForeign ? gapIndex : 0;
 }
 
-/**
- * Fits a detected box to its text. Ascenders and descenders tilt the box of a
- * short line by a few degrees, and the box of small text overlaps its neighbors.
- */
-export function refineBox(image: RgbImage, box: Box): Box {
-  const aspectRatio = box.width / box.height;
-  const strips = getStripProfiles(cropLine(image, box, MAX_PROFILE_WIDTH));
-  const getProfile = (angle: number): number[] =>
-    projectInk(strips, angle * aspectRatio * LINE_HEIGHT);
-  const skew =
-    maxBy(listSkewCandidates(aspectRatio), angle =>
-      getSharpness(getProfile(angle)),
-    ) ?? 0;
+/** Counts the rows of the margin at the start of `profile` that hold the line's own marks. */
+function countMarkRows(profile: readonly number[]): number {
+  const maxInk = Math.max(...profile);
+  const margin = profile.slice(0, MARGIN_ROW_COUNT);
+  const firstInkIndex = margin.findIndex(ink => ink > MIN_MARK_INK * maxInk);
+  // An adjacent line reaches the outer edge, and a frame is as dark as the text.
+  const hasMarks =
+    firstInkIndex > 0 && Math.max(...margin) < MAX_MARK_INK * maxInk;
+  return hasMarks ? MARGIN_ROW_COUNT - firstInkIndex + 1 : 0;
+}
 
-  if (aspectRatio < MIN_TRIM_ASPECT_RATIO)
-    return { ...box, angle: box.angle + skew };
-
-  const profile = getProfile(skew);
-  const topTrim = (countForeignRows(profile) * box.height) / LINE_HEIGHT;
-  const bottomTrim =
-    (countForeignRows(profile.toReversed()) * box.height) / LINE_HEIGHT;
+/** Moves the top and bottom edges outwards, or inwards for a negative distance. */
+function moveEdges(box: Box, topDistance: number, bottomDistance: number): Box {
   const [shiftX, shiftY] = rotatePoint(
-    [0, (topTrim - bottomTrim) / 2],
+    [0, (bottomDistance - topDistance) / 2],
     box.angle,
   );
   return {
+    ...box,
     center: [box.center[0] + shiftX, box.center[1] + shiftY],
-    angle: box.angle + skew,
-    width: box.width,
-    height: box.height - topTrim - bottomTrim,
+    height: box.height + topDistance + bottomDistance,
   };
+}
+
+/** Ascenders and descenders tilt the box of a short line by a few degrees. */
+function levelBox(image: RgbImage, box: Box): Box {
+  const aspectRatio = box.width / box.height;
+  if (
+    aspectRatio < MIN_DESKEW_ASPECT_RATIO ||
+    aspectRatio > MAX_DESKEW_ASPECT_RATIO
+  )
+    return box;
+  const strips = getStripProfiles(image, box);
+  const skew = maxBy(SKEW_CANDIDATES, angle =>
+    getSharpness(projectInk(strips, angle * aspectRatio * LINE_HEIGHT)),
+  );
+  return { ...box, angle: box.angle + (skew ?? 0) };
+}
+
+/** The box of small text overlaps the adjacent lines. */
+function trimBox(image: RgbImage, box: Box): Box {
+  if (box.width < MIN_TRIM_ASPECT_RATIO * box.height) return box;
+  const profile = getInkProfile(image, box);
+  const rowHeight = box.height / LINE_HEIGHT;
+  return moveEdges(
+    box,
+    -countForeignRows(profile) * rowHeight,
+    -countForeignRows(profile.toReversed()) * rowHeight,
+  );
+}
+
+/** The box of large text cuts off accents, dots and vowel marks. */
+function growBox(image: RgbImage, box: Box): Box {
+  const rowHeight = box.height / (LINE_HEIGHT - 2 * MARGIN_ROW_COUNT);
+  const profile = getInkProfile(image, {
+    ...box,
+    height: LINE_HEIGHT * rowHeight,
+  });
+  return moveEdges(
+    box,
+    countMarkRows(profile) * rowHeight,
+    countMarkRows(profile.toReversed()) * rowHeight,
+  );
+}
+
+/** Fits a detected box to the ink of its line. */
+export function refineBox(image: RgbImage, box: Box): Box {
+  return trimBox(image, growBox(image, levelBox(image, box)));
 }

@@ -33,6 +33,17 @@ describe('rows', () => {
     expect(getLines(TWO_COLUMN_MENU)).toEqual(TWO_COLUMN_MENU_LINES);
   });
 
+  it('finds the distant price of a line whose angle is imprecise', () => {
+    const names = createColumn(['Tomato soup', 'Salad', 'Apple strudel']);
+    names[1]!.box.angle = 0.06;
+    const prices = createColumn(['4', '5', '6'], 800);
+    expect(getLines([...names, ...prices])).toEqual([
+      'Tomato soup 4',
+      'Salad 5',
+      'Apple strudel 6',
+    ]);
+  });
+
   it('joins a leading number to the item after it', () => {
     expect(
       getLines([createTextBox('12', 0, 0), createTextBox('Noodles', 150, 0)]),

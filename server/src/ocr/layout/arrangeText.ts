@@ -2,6 +2,7 @@ import { isRightToLeft } from '../scripts';
 import { joinParagraphs } from './joinParagraphs';
 import { joinRows } from './joinRows';
 import { orderRows } from './orderRows';
+import { smoothAngles } from './smoothAngles';
 import type { TextBox } from './TextBox';
 
 /** Turns upright lines in any order into units of translation in reading order. */
@@ -9,6 +10,6 @@ export function arrangeText(lines: readonly TextBox[]): TextBox[] {
   const isPageRightToLeft = isRightToLeft(
     lines.map(line => line.text).join(' '),
   );
-  const rows = joinRows(lines, isPageRightToLeft);
+  const rows = joinRows(smoothAngles(lines), isPageRightToLeft);
   return joinParagraphs(orderRows(rows, isPageRightToLeft));
 }

@@ -3,7 +3,7 @@ import type { Box } from '../geometry';
 import type { RgbImage } from '../image/RgbImage';
 import {
   getBestReading,
-  isNonLatinText,
+  isOpenToScript,
   needsPaddleReading,
   pickTesseractReading,
 } from './compareReadings';
@@ -71,7 +71,9 @@ export class PageReader {
   /** Reads with `model` what an earlier model left open, then the doubtful lines with PP-OCR. */
   async readLines(model: TesseractModel): Promise<void> {
     this.usedModels.push(model);
-    const openLines = this.lines.filter(line => !isNonLatinText(line));
+    const openLines = this.lines.filter(line =>
+      isOpenToScript(line, model.script),
+    );
     updateReadings(
       openLines,
       await readWithTesseract(

@@ -1,14 +1,12 @@
-import {
-  countLetters,
-  countScriptLetters,
-  LATIN_LOOKALIKE_SCRIPTS,
-} from '../scripts';
+import { countLetters, countScriptLetters } from '../scripts';
 import type { Reading } from './Reading';
 import type { TextLine } from './TextLine';
 
 /** From here on, Tesseract's accents and non-Latin letters are probably real. */
 const PLAUSIBLE_CONFIDENCE = 0.55;
 const CERTAIN_CONFIDENCE = 0.85;
+/** The Cyrillic and Greek models misread English as their own script up to here. */
+const MAX_IMITATION_CONFIDENCE = 0.91;
 /** Tesseract rates only the words of its dictionary this high. */
 const DICTIONARY_CONFIDENCE = 0.94;
 /** Models read unknown letters as Latin ones, so other letters are better evidence. */
@@ -18,6 +16,9 @@ const MAX_USUAL_ACCENT_SHARE = 0.2;
 
 /** How Cyrillic and Greek come out of a Latin model: `pecTopaH`, `CMETAHA`. */
 const LOOKALIKE_PATTERN = /[a-z][A-Z]|\b[ABCEHIKMNOPTXYZ]{4,}\b/;
+
+/** Two letters that resemble nothing in Cyrillic or Greek. */
+const DISTINCTLY_LATIN_PATTERN = /(?:[dfgijlqstzDFGJLQRSV].*){2}/;
 
 function hasNonAsciiLetters(text: string): boolean {
   return countLetters(text.replace(/[a-z]/gi, '')) > 0;
@@ -55,17 +56,23 @@ export function pickTesseractReading(
   return getScore(candidate) > getScore(current) ? candidate : current;
 }
 
+/** Tells whether the reading cannot be an imitation of Cyrillic or Greek. */
+function isCertainlyLatin({ text, confidence }: Reading): boolean {
+  return (
+    confidence >= DICTIONARY_CONFIDENCE &&
+    DISTINCTLY_LATIN_PATTERN.test(text) &&
+    !hasNonLatinLetters(text)
+  );
+}
+
 /** PP-OCR is the better engine for Simplified Chinese and for damaged ASCII text. */
 export function needsPaddleReading(
   { text, confidence }: Reading,
   script: string,
 ): boolean {
-  // The Cyrillic and Greek models can misread English as their own script.
-  if (
-    !hasNonAsciiLetters(text) ||
-    (LATIN_LOOKALIKE_SCRIPTS.includes(script) && hasNonLatinLetters(text))
-  )
-    return confidence < CERTAIN_CONFIDENCE;
+  if (!hasNonAsciiLetters(text)) return confidence < CERTAIN_CONFIDENCE;
+  if (script === 'Cyrl' || script === 'Grek')
+    return confidence < MAX_IMITATION_CONFIDENCE;
   return script === 'Hans' || confidence < PLAUSIBLE_CONFIDENCE;
 }
 
@@ -76,11 +83,8 @@ function isAsciiImitation(
 ): boolean {
   if (hasNonAsciiLetters(paddleReading.text) || !hasNonAsciiLetters(text))
     return false;
-  return (
-    confidence >= CERTAIN_CONFIDENCE ||
-    (confidence >= PLAUSIBLE_CONFIDENCE &&
-      paddleReading.confidence < DICTIONARY_CONFIDENCE)
-  );
+  if (confidence < PLAUSIBLE_CONFIDENCE) return false;
+  return !(hasNonLatinLetters(text) && isCertainlyLatin(paddleReading));
 }
 
 /** Picks between the readings of Tesseract and PP-OCR. */
@@ -104,10 +108,12 @@ export function getBestReading({
     : paddleReading;
 }
 
-/** Tells whether the line has a plausible reading in a script other than Latin. */
-export function isNonLatinText(line: TextLine): boolean {
-  const { text, confidence } = getBestReading(line);
-  return hasNonLatinLetters(text) && confidence >= PLAUSIBLE_CONFIDENCE;
+/** Tells whether a model of `script` could read the line better than it is read now. */
+export function isOpenToScript(line: TextLine, script: string): boolean {
+  const reading = getBestReading(line);
+  if (hasNonLatinLetters(reading.text))
+    return reading.confidence < PLAUSIBLE_CONFIDENCE;
+  return script === 'Latn' || !isCertainlyLatin(reading);
 }
 
 /** Tells whether no other model needs to see the line. */

@@ -1,7 +1,7 @@
 import type { Box } from '../geometry';
 import type { RgbImage } from '../image/RgbImage';
 import type { TextBox } from '../layout/TextBox';
-import { HAN_SCRIPTS, LATIN_LOOKALIKE_SCRIPTS } from '../scripts';
+import { HAN_SCRIPTS } from '../scripts';
 import { sumBy } from '../statistics';
 import { getBestReading, isScriptKnown } from './compareReadings';
 import { guessPage } from './guessPage';
@@ -15,6 +15,8 @@ import { selectSamples, type TextLine } from './TextLine';
 const MIN_PAGE_CONFIDENCE = 0.6;
 const MIN_UNKNOWN_SHARE = 0.15;
 
+/** Text that reads as fair Latin can only be in one of these scripts. */
+const LATIN_LOOKALIKE_SCRIPTS = ['Latn', 'Cyrl', 'Grek'];
 const MIN_LOOKALIKE_CONFIDENCE = 0.6;
 
 const MIN_TEXT_CONFIDENCE = 0.4;
