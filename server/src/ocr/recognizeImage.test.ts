@@ -107,6 +107,13 @@ describe('orientation', () => {
     },
   );
 
+  it('does not turn a short, nearly symmetric word', async () => {
+    const image = await renderImage(stackLines(['出口'], { y: 130 }), {
+      fontSize: 60,
+    });
+    expect((await recognizeText(image)).text).toBe('出口');
+  });
+
   it.each(['th', 'auto'])(
     'reads upside-down Thai with language=%s',
     async language => {

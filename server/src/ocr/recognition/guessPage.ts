@@ -14,6 +14,9 @@ const MIN_SIMPLIFIED_COUNT = 2;
 /** The scripts for which PP-OCR's orientation model is better than chance. */
 const ORIENTABLE_SCRIPTS = ['Latn', ...HAN_SCRIPTS];
 
+/** In line heights. The model errs on shorter text, and most photos are upright. */
+const MIN_ORIENTABLE_LENGTH = 3;
+
 export interface PageGuess {
   model?: TesseractModel;
   isUpsideDown: boolean;
@@ -79,6 +82,8 @@ export async function guessPage(
     samples.map(({ image }) => paddleOcr.getUpsideDownProbability(image)),
   );
   const isUpsideDown =
+    sumBy(samples, ({ box }) => box.width / box.height) >=
+      MIN_ORIENTABLE_LENGTH &&
     sumBy(probabilities, value => value) > samples.length / 2;
   const uprightSamples = isUpsideDown ? samples.map(flipTextLine) : samples;
   const isScriptGiven = new Set(models.map(({ script }) => script)).size === 1;
