@@ -13,3 +13,6 @@ export const MIN_TARGET_SIZE = 48;
 
 /** Reanimated skips animations when the system asks for reduced motion. */
 export const durationsMs = { press: 80, transition: 180 };
+
+/** For content that does not mirror with the interface: photos, English text. */
+export const LEFT_TO_RIGHT = { direction: 'ltr' } as const;

@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import type { Photo, Size } from '@/device/photos';
-import { defineStyles } from '@/theme';
+import { defineStyles, LEFT_TO_RIGHT } from '@/theme';
 import {
   type CropEdge,
   type CropFrame,
@@ -130,7 +130,7 @@ export function CropArea(props: CropAreaProps): ReactElement {
   const [availableSize, setAvailableSize] = useState<Size>();
   return (
     <View
-      style={styles.area}
+      style={[styles.area, LEFT_TO_RIGHT]}
       onLayout={({ nativeEvent: { layout } }) =>
         setAvailableSize({
           width: layout.width - 2 * MARGIN,
@@ -146,12 +146,10 @@ export function CropArea(props: CropAreaProps): ReactElement {
 }
 
 const useStyles = defineStyles(colors => ({
-  // A photo's coordinates do not mirror with the interface.
   area: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    direction: 'ltr',
   },
   gestureArea: { padding: MARGIN },
   dimmed: { opacity: 0.35 },

@@ -8,7 +8,13 @@ import { EyeIcon, TranslateIcon } from '@/components/icons';
 import { UserText } from '@/components/UserText';
 import type { Photo } from '@/device/photos';
 import type { Translation } from '@/storage/historyEntry';
-import { defineStyles, MIN_TARGET_SIZE, spacing, ThemeScope } from '@/theme';
+import {
+  defineStyles,
+  LEFT_TO_RIGHT,
+  MIN_TARGET_SIZE,
+  spacing,
+  ThemeScope,
+} from '@/theme';
 import { fitInside } from './cropGeometry';
 import {
   LABEL_LINE_HEIGHT,
@@ -82,7 +88,7 @@ export function TranslatedPhoto({
         accessible
         role="img"
         aria-label={t('camera.photo')}
-        style={styles.photo}
+        style={[styles.photo, LEFT_TO_RIGHT]}
       >
         <Image source={{ uri: photo.uri }} style={size} />
         {labels && !isOriginalShown && (
@@ -117,8 +123,7 @@ export function TranslatedPhoto({
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   overlaySwitch: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
-  // A photo's coordinates do not mirror with the interface.
-  photo: { alignSelf: 'center', overflow: 'hidden', direction: 'ltr' },
+  photo: { alignSelf: 'center', overflow: 'hidden' },
 });
 
 const useLabelStyles = defineStyles(colors => ({

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
-import { MIN_TARGET_SIZE, spacing, ThemeScope } from '@/theme';
+import { LEFT_TO_RIGHT, MIN_TARGET_SIZE, spacing, ThemeScope } from '@/theme';
 import { WordLinks } from './WordLinks';
 
 const COLLAPSED_DEFINITION_COUNT = 4;
@@ -16,7 +16,7 @@ function Definitions({
   return (
     <ThemeScope language="en" direction="ltr">
       {definitions.map(({ definition, example }, index) => (
-        <View key={index} style={styles.definition}>
+        <View key={index} style={[styles.definition, LEFT_TO_RIGHT]}>
           <AppText variant="button" color="textSecondary" style={styles.number}>
             {index + 1}
           </AppText>
@@ -68,7 +68,7 @@ export function MeaningCard({ meaning }: { meaning: Meaning }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  definition: { flexDirection: 'row', gap: spacing.sm, direction: 'ltr' },
+  definition: { flexDirection: 'row', gap: spacing.sm },
   number: { minWidth: spacing.lg },
   texts: { flex: 1, gap: 2 },
   expand: {

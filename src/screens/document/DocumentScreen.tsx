@@ -79,7 +79,11 @@ export function DocumentScreen(): ReactElement {
       footer={
         job &&
         !job.translation && (
-          <Button {...footerAction} variant="secondary" size="large" />
+          <Button
+            {...footerAction}
+            variant={isRunning ? 'secondary' : 'primary'}
+            size="large"
+          />
         )
       }
     >

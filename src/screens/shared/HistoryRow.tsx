@@ -40,7 +40,7 @@ export function getDisplayMode(entry: HistoryEntry): keyof typeof MODE_ICONS {
 }
 
 function createSnippet(text: string): string {
-  return truncateText(text, MAX_SNIPPET_LENGTH).replace(/\s*\n\s*/g, ' · ');
+  return truncateText(text, MAX_SNIPPET_LENGTH).replace(/\s*\n[^]*/, '');
 }
 
 export const HistoryRow = memo(function HistoryRow({

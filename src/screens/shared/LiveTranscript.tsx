@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { getWordSeparator } from '@/audio/joinTranscripts';
 import { AppText } from '@/components/AppText';
 import { LevelBars } from '@/components/LevelBars';
+import { Skeleton } from '@/components/Skeleton';
 import { UserText } from '@/components/UserText';
 import { useAppRuntime } from '@/services/AppRuntime';
 import { type UserTextSize, useTheme } from '@/theme';
@@ -27,9 +28,15 @@ export function LiveTranscript({
   const isFinishing = useStore(store, state => state.status === 'finishing');
 
   if (!confirmedText && !partialText) {
-    return (
+    return isFinishing ? (
+      <Skeleton
+        label={t('voice.finishing')}
+        lineWidths={['80%']}
+        lineHeight={24}
+      />
+    ) : (
       <AppText variant="title" color="textSecondary">
-        {isFinishing ? t('voice.finishing') : t('voice.speakNow')}
+        {t('voice.speakNow')}
       </AppText>
     );
   }

@@ -18,9 +18,9 @@ export function RecordingView({
 }): ReactElement {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const seconds = useStore(useAppRuntime().dictation.store, state =>
-    Math.floor(state.elapsedMs / 1_000),
-  );
+  const { store } = useAppRuntime().dictation;
+  const isFinishing = useStore(store, state => state.status === 'finishing');
+  const seconds = useStore(store, state => Math.floor(state.elapsedMs / 1_000));
   return (
     <>
       <ScrollView
@@ -31,15 +31,20 @@ export function RecordingView({
       >
         <LiveTranscript language={language} size="extraLarge" />
       </ScrollView>
-      <LiveLevels height={56} />
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        isCentered
-        style={styles.time}
-      >
-        {t('voice.listening', { time: formatDuration(seconds) })}
-      </AppText>
+      {!isFinishing && (
+        <>
+          {' '}
+          <LiveLevels height={56} />
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            style={styles.time}
+          >
+            {t('voice.listening', { time: formatDuration(seconds) })}
+          </AppText>
+        </>
+      )}
     </>
   );
 }
