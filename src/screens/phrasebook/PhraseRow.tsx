@@ -50,14 +50,12 @@ export function PhraseRow({
           language={sourceLang}
           size="small"
           color="textSecondary"
-          isAlignedToLayout
         />
         <UserText
           text={resultText}
           language={targetLang}
           size="medium"
           isBold
-          isAlignedToLayout
         />
       </Touchable>
       <SpeakIconButton
@@ -72,5 +70,10 @@ export function PhraseRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
-  texts: { flex: 1, paddingVertical: spacing.md, paddingStart: spacing.lg },
+  texts: {
+    flex: 1,
+    paddingVertical: spacing.md,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+  },
 });
