@@ -1,7 +1,7 @@
 // `npm run test:browser`. SKIP_EXPORT=1 reuses the last export of the app, and
 // `-- --grep <name>` selects tests.
 import { defineConfig } from '@playwright/test';
-import { LAUNCH_OPTIONS } from './support/chromium';
+import { LAUNCH_OPTIONS, PERMISSIONS } from './support/chromium';
 import { VARIANTS } from './support/variants';
 
 export default defineConfig({
@@ -21,7 +21,7 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     timezoneId: 'UTC',
-    permissions: ['camera', 'microphone'],
+    permissions: PERMISSIONS,
     screenshot: 'only-on-failure',
   },
 });

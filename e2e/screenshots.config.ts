@@ -11,6 +11,6 @@ export default defineConfig(baseConfig, {
   reporter: 'line',
   // On a busy machine, a toast can dismiss itself before its screenshot.
   retries: 1,
-  use: { deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 2, reuseContext: true },
   projects: Object.entries(VARIANTS).map(([name, use]) => ({ name, use })),
 });

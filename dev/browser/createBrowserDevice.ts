@@ -1,9 +1,9 @@
 import { audioPlayer } from '@/device/audioPlayer';
-import { camera } from '@/device/camera';
 import type { Device } from '@/device/Device';
 import { photos } from '@/device/photos';
 import { speechSynthesizer } from '@/device/speechSynthesizer';
 import { system } from '@/device/system';
+import { browserCamera } from './browserCamera';
 import { browserFiles } from './browserFiles';
 import { createBrowserDisplay } from './createBrowserDisplay';
 import { createBrowserMicrophone } from './createBrowserMicrophone';
@@ -12,9 +12,9 @@ import { createBrowserMicrophone } from './createBrowserMicrophone';
 export function createBrowserDevice(): Device {
   return {
     audioPlayer,
-    camera,
     photos,
     speechSynthesizer,
+    camera: browserCamera,
     display: createBrowserDisplay(),
     files: browserFiles,
     microphone: createBrowserMicrophone(),

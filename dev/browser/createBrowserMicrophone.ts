@@ -1,7 +1,23 @@
 import type { Microphone } from '@/device/microphone';
 
 const SAMPLE_RATE = 16_000;
-const BUFFER_LENGTH = 2_048;
+const BUFFER_LENGTH = 1_600;
+
+/** Runs on the audio thread, so a busy page delays buffers but loses none. */
+const PROCESSOR_SOURCE = `
+  registerProcessor('pcm', class extends AudioWorkletProcessor {
+    samples = [];
+    process([[channel = []]]) {
+      for (const sample of channel) {
+        this.samples.push(Math.max(-1, Math.min(1, sample)) * 0x7fff);
+      }
+      if (this.samples.length >= ${BUFFER_LENGTH}) {
+        this.port.postMessage(Int16Array.from(this.samples.splice(0)));
+      }
+      return true;
+    }
+  });
+`;
 
 function closeStream(stream: MediaStream): void {
   for (const track of stream.getTracks()) track.stop();
@@ -44,15 +60,12 @@ export function createBrowserMicrophone(): Microphone {
     async start(onBuffer) {
       const stream = await openStream();
       const context = new AudioContext({ sampleRate: SAMPLE_RATE });
-      const processor = context.createScriptProcessor(BUFFER_LENGTH, 1, 1);
-      processor.onaudioprocess = ({ inputBuffer }) =>
-        onBuffer({
-          sampleRate: inputBuffer.sampleRate,
-          samples: Int16Array.from(
-            inputBuffer.getChannelData(0),
-            sample => Math.max(-1, Math.min(1, sample)) * 0x7fff,
-          ),
-        });
+      await context.audioWorklet.addModule(
+        `data:text/javascript,${encodeURIComponent(PROCESSOR_SOURCE)}`,
+      );
+      const processor = new AudioWorkletNode(context, 'pcm');
+      processor.port.onmessage = ({ data: samples }) =>
+        onBuffer({ sampleRate: context.sampleRate, samples });
       context.createMediaStreamSource(stream).connect(processor);
       processor.connect(context.destination);
       recording = { stream, context };

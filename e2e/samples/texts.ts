@@ -19,7 +19,7 @@ export const OVERLONG_MESSAGE = `${LONG_MESSAGE.english}\n\n`.repeat(12);
 export const DIALOGUE = [
   {
     sourceText: 'Is this the train to Lyon?',
-    resultText: 'C’est bien le train pour Lyon ?',
+    resultText: 'C’est bien le train pour Lyon\u00a0?',
   },
   {
     sourceText: 'Non, c’est le quai d’en face.',
@@ -27,7 +27,7 @@ export const DIALOGUE = [
   },
   {
     sourceText: 'When does it leave?',
-    resultText: 'À quelle heure part-il ?',
+    resultText: 'À quelle heure part-il\u00a0?',
   },
 ] as const;
 

@@ -1,8 +1,14 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import {
+  type BrowserContext,
+  expect,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import { REQUEST_TIMEOUT_MS } from '@tolka/contract';
 import { SCENE_TIME } from '../samples/history';
 import type { App } from '../support/App';
 import type { Stubs } from '../support/BackendRouter';
+import { PERMISSIONS } from '../support/chromium';
 import type { StoredData } from '../support/storedData';
 
 /** One state of one screen, reachable in every variant. */
@@ -40,7 +46,7 @@ export async function expireRequest(app: App): Promise<void> {
   await app.page.clock.fastForward(REQUEST_TIMEOUT_MS);
 }
 
-async function waitForRendering(page: Page): Promise<void> {
+export async function waitForRendering(page: Page): Promise<void> {
   await page.evaluate(async () => {
     const transitions = document
       .getAnimations()
@@ -56,11 +62,21 @@ async function waitForRendering(page: Page): Promise<void> {
   });
 }
 
+/** Scenes run with `reuseContext`, which keeps these from the previous scene. */
+async function resetContext(
+  context: BrowserContext,
+  { isPermissionDenied }: Scene,
+): Promise<void> {
+  await context.setOffline(false);
+  if (isPermissionDenied) await context.clearPermissions();
+  else await context.grantPermissions(PERMISSIONS);
+}
+
 export async function openScene(app: App, scene: Scene): Promise<void> {
   const { page } = app;
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.clock.install({ time: SCENE_TIME });
-  if (scene.isPermissionDenied) await page.context().clearPermissions();
+  await resetContext(page.context(), scene);
   app.backend.addStubs(scene.stubs ?? {});
   await scene.beforeLaunch?.(page);
 

@@ -27,6 +27,12 @@ async function readPhoto(app: App, photo = createMenuPhoto()): Promise<void> {
   await app.press('actions.translate');
 }
 
+function waitForPreview({ page }: App): Promise<unknown> {
+  return page.waitForFunction(
+    () => document.querySelector('video')?.currentTime,
+  );
+}
+
 /** The permission is granted, but the preview's stream cannot be opened. */
 function occupyCamera(page: Page): Promise<unknown> {
   return page.addInitScript(() => {
@@ -50,10 +56,7 @@ export const CAMERA_SCENES = defineScenes(
   [
     {
       name: 'preview',
-      steps: ({ page }) =>
-        page.waitForFunction(
-          () => document.querySelector('video')?.currentTime,
-        ),
+      steps: waitForPreview,
       shows: app => app.getButton('camera.capture'),
     },
     {
@@ -84,6 +87,7 @@ export const CAMERA_SCENES = defineScenes(
       async steps(app) {
         await readPhoto(app);
         await app.press('actions.edit');
+        await app.getButton('actions.cancel').scrollIntoViewIfNeeded();
       },
       shows: app => app.getByRole('textbox', 'home.inputLabel'),
     },
@@ -115,7 +119,10 @@ export const CAMERA_SCENES = defineScenes(
     },
     {
       name: 'offline',
-      steps: app => app.setOffline(true),
+      async steps(app) {
+        await waitForPreview(app);
+        await app.setOffline(true);
+      },
       shows: app => app.getMessage('errors.offline'),
     },
     {

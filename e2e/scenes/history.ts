@@ -1,5 +1,5 @@
 import { ENTRIES, HISTORY } from '../samples/history';
-import { dragRow } from '../support/actions';
+import { dragRow, swipeRow } from '../support/actions';
 import { breakStorage } from '../support/storedData';
 import { defineScenes } from './Scene';
 
@@ -27,18 +27,12 @@ export const HISTORY_SCENES = defineScenes(
     },
     {
       name: 'undo-toast',
-      async steps(app) {
-        const touch = await dragRow(app.getRow(ENTRIES.voice.resultText));
-        await touch.release();
-      },
+      steps: app => swipeRow(app.getRow(ENTRIES.voice.resultText)),
       shows: app => app.getButton('actions.undo'),
     },
     {
       name: 'delete-starred-dialog',
-      async steps(app) {
-        const touch = await dragRow(app.getRow(ENTRIES.camera.resultText));
-        await touch.release();
-      },
+      steps: app => swipeRow(app.getRow(ENTRIES.camera.resultText)),
       shows: app => app.getMessage('history.deleteStarredTitle'),
     },
     {

@@ -31,7 +31,12 @@ export async function pickLanguage(app: App, code: string): Promise<void> {
   await app.page.getByRole('radio', { name }).click();
 }
 
-export function getDirection(locator: Locator): Promise<string> {
+/** Each row names its languages with an arrow between them. */
+export function getHistoryRows(app: App): Locator {
+  return app.page.getByRole('button', { name: /[→←⇄]/ });
+}
+
+function getDirection(locator: Locator): Promise<string> {
   return locator.evaluate(element => getComputedStyle(element).direction);
 }
 
@@ -42,6 +47,11 @@ export async function dragRow(row: Locator): Promise<Touch> {
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const end = { ...start, x: start.x + sign * SWIPE_DISTANCE };
   return dragFinger(row.page(), start, end);
+}
+
+export async function swipeRow(row: Locator): Promise<void> {
+  const touch = await dragRow(row);
+  await touch.release();
 }
 
 export async function pickPhoto(app: App, buffer: Buffer): Promise<void> {

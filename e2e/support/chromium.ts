@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import type { LaunchOptions } from '@playwright/test';
 import { CAMERA_INPUT_PATH, MICROPHONE_INPUT_PATH } from './paths';
 
+export const PERMISSIONS = ['camera', 'microphone'];
+
 function findChromium(): string {
   try {
     return execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();

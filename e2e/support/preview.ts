@@ -18,7 +18,15 @@ export async function exportPreview(): Promise<void> {
   await mkdir(cacheDirectory, { recursive: true });
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
+    [
+      'expo',
+      'export',
+      '--platform',
+      'web',
+      '--no-minify',
+      '--output-dir',
+      EXPORT_DIRECTORY,
+    ],
     {
       cwd: DEV_DIRECTORY,
       env: {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createInstance, type ParseKeys } from 'i18next';
 import type englishBundle from '@/i18n/locales/en.json';
+import { createInstance, type ParseKeys } from 'i18next';
 import { I18N_DIRECTORY } from './paths';
 
 declare module 'i18next' {
