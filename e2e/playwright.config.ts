@@ -1,5 +1,6 @@
 // `npm run test:browser`. SKIP_EXPORT=1 reuses the last export of the app, and
-// `-- --grep <name>` selects tests.
+// `-- --grep <name>` selects tests. The script loads tsx, since Playwright's
+// own loader refuses the JSON imports of the contract and the server.
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS, PERMISSIONS } from './support/chromium';
 import { VARIANTS } from './support/variants';

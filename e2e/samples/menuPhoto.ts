@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
 export const MENU_SIZE = { width: 1200, height: 1280 };
-export const MENU_TITLE = 'Chez Margot';
 export const MENU_ITEMS = [
   { dish: 'Soupe de poisson', price: '8,50', english: 'Fish soup' },
   { dish: 'Confit de canard', price: '19,00', english: 'Duck confit' },
@@ -11,7 +10,7 @@ export const MENU_ITEMS = [
 ];
 
 /** The clockwise turn that gives the stored pixels for each EXIF orientation. */
-export const STORED_DEGREES_BY_ORIENTATION = { 1: 0, 3: 180, 6: 270, 8: 90 };
+const STORED_DEGREES_BY_ORIENTATION = { 1: 0, 3: 180, 6: 270, 8: 90 };
 
 function drawMenu(): string {
   const rows = MENU_ITEMS.map(({ dish, price }, index) => {
@@ -31,7 +30,7 @@ function drawMenu(): string {
     <g transform="rotate(-4 600 640) skewX(-1.5) translate(16)" font-family="Noto Serif" font-size="58" fill="#33281e">
       <rect x="140" y="140" width="950" height="1040" fill="#000" opacity="0.5" filter="url(#shadow)"/>
       <rect x="125" y="120" width="950" height="1040" fill="url(#paper)"/>
-      <text x="600" y="290" font-size="92" text-anchor="middle">${MENU_TITLE}</text>
+      <text x="600" y="290" font-size="92" text-anchor="middle">Chez Margot</text>
       ${rows.join('')}
     </g>
   </svg>`;

@@ -4,7 +4,7 @@ import { readRecording } from '../../server/src/speech/testing/recordings';
 const SAMPLE_RATE = 16_000;
 const PAUSE_SECONDS = 1;
 
-export const RECORDED_SENTENCE = 'he was not an ill disposed young man';
+const RECORDED_SENTENCE = 'he was not an ill disposed young man';
 
 /** A person reading `RECORDED_SENTENCE`, then a pause. Chromium loops the file. */
 export function createMicrophoneInput(): Uint8Array {

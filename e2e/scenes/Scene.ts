@@ -14,6 +14,8 @@ import type { StoredData } from '../support/storedData';
 /** One state of one screen, reachable in every variant. */
 export interface Scene extends StoredData {
   name: string;
+  /** It has no part that other scenes lack, so the axe test leaves it out. */
+  isVariation?: boolean;
   path?: string;
   /** The real backend answers every other request. */
   stubs?: Stubs;

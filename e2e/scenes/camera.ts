@@ -76,6 +76,7 @@ export const CAMERA_SCENES = defineScenes(
     { name: 'overlay', shows: app => app.getButton('camera.showOriginal') },
     {
       name: 'original',
+      isVariation: true,
       async steps(app) {
         await readPhoto(app);
         await app.press('camera.showOriginal');
@@ -84,6 +85,7 @@ export const CAMERA_SCENES = defineScenes(
     },
     {
       name: 'editing',
+      isVariation: true,
       async steps(app) {
         await readPhoto(app);
         await app.press('actions.edit');
@@ -93,11 +95,13 @@ export const CAMERA_SCENES = defineScenes(
     },
     {
       name: 'no-text',
+      isVariation: true,
       steps: app => readPhoto(app, createBlankPhoto()),
       shows: app => app.getMessage('camera.noTextTitle'),
     },
     {
       name: 'unsupported',
+      isVariation: true,
       settings: { sourceLang: 'ta' },
       stubs: { ocr: createRefusal('unsupported_language', 'ta') },
       shows: app =>
@@ -110,6 +114,7 @@ export const CAMERA_SCENES = defineScenes(
     },
     {
       name: 'timeout',
+      isVariation: true,
       stubs: { ocr: 'pending' },
       async steps(app) {
         await Promise.all([app.page.waitForRequest(/\/ocr\?/), readPhoto(app)]);
@@ -119,6 +124,7 @@ export const CAMERA_SCENES = defineScenes(
     },
     {
       name: 'offline',
+      isVariation: true,
       async steps(app) {
         await waitForPreview(app);
         await app.setOffline(true);
@@ -133,6 +139,7 @@ export const CAMERA_SCENES = defineScenes(
     },
     {
       name: 'in-use',
+      isVariation: true,
       beforeLaunch: occupyCamera,
       steps: undefined,
       shows: app => app.getMessage('camera.failedTitle'),

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { LANGUAGES, type ServedLanguage } from '@tolka/contract';
 import { DIALOGUE } from '../samples/texts';
+import { getSideButton } from '../support/actions';
 import type { App } from '../support/App';
 import {
   createRefusal,
@@ -46,7 +47,7 @@ async function sendDialogue(app: App, turnCount: number): Promise<void> {
 }
 
 function startSpeaking(app: App): Promise<void> {
-  return app.press('conversation.speakIn', app.nameLanguage('en'));
+  return getSideButton(app, 'speakIn', 'en').click();
 }
 
 export const CONVERSATION_SCENES = defineScenes(
@@ -61,8 +62,7 @@ export const CONVERSATION_SCENES = defineScenes(
     {
       name: 'side-without-recognition',
       stubs: { languages: 'forward' },
-      shows: app =>
-        app.getButton('conversation.typeIn', app.nameLanguage('fr')),
+      shows: app => getSideButton(app, 'typeIn', 'fr'),
     },
     {
       name: 'turns',
@@ -100,6 +100,7 @@ export const CONVERSATION_SCENES = defineScenes(
     },
     {
       name: 'face-to-face-empty',
+      isVariation: true,
       steps: app => app.press('conversation.faceToFace'),
       shows: app => app.getButton('conversation.sideBySide'),
     },
@@ -113,6 +114,7 @@ export const CONVERSATION_SCENES = defineScenes(
     },
     {
       name: 'menu-dialog',
+      isVariation: true,
       async steps(app) {
         await sendDialogue(app, 1);
         await app.press('actions.moreOptions');
@@ -121,12 +123,14 @@ export const CONVERSATION_SCENES = defineScenes(
     },
     {
       name: 'permission-denied',
+      isVariation: true,
       isPermissionDenied: true,
       steps: startSpeaking,
       shows: app => app.getMessage('voice.permissionTitle'),
     },
     {
       name: 'offline',
+      isVariation: true,
       steps: app => app.setOffline(true),
       shows: app => app.getMessage('errors.offline'),
     },

@@ -9,6 +9,7 @@ export const CRASH_SCENES = defineScenes('crash', {}, [
   },
   {
     name: 'startup-failed',
+    isVariation: true,
     beforeLaunch: page =>
       breakStorage(page, { method: 'getItem', collection: 'settings' }),
     shows: app => app.getMessage('errors.crashTitle'),

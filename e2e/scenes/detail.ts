@@ -10,6 +10,7 @@ export const DETAIL_SCENES = defineScenes('detail', { history: HISTORY }, [
   },
   {
     name: 'long',
+    isVariation: true,
     path: `/entry/${ENTRIES.incoming.id}`,
     shows: app => app.getText(ENTRIES.incoming.sourceText),
   },

@@ -20,6 +20,7 @@ export const DICTIONARY_SCENES = defineScenes(
     { name: 'result', shows: app => app.getButton('dictionary.pronounce') },
     {
       name: 'long-word',
+      isVariation: true,
       steps: app => lookUpWord(app, 'internationalization'),
       shows: app => app.getButton('dictionary.pronounce'),
     },
@@ -42,11 +43,13 @@ export const DICTIONARY_SCENES = defineScenes(
     },
     {
       name: 'failed',
+      isVariation: true,
       stubs: { dictionary: createRefusal('internal_error') },
       shows: app => app.getMessage('dictionary.failedTitle'),
     },
     {
       name: 'timeout',
+      isVariation: true,
       stubs: { dictionary: 'pending' },
       async steps(app) {
         await lookUpWord(app, 'bright');
@@ -56,6 +59,7 @@ export const DICTIONARY_SCENES = defineScenes(
     },
     {
       name: 'offline',
+      isVariation: true,
       async steps(app) {
         await app.setOffline(true);
         await lookUpWord(app, 'bright');

@@ -27,6 +27,7 @@ function pickLease(app: App, pages = [[TITLE, ...CLAUSES]]): Promise<void> {
 function defineRefusal(name: string, code: ErrorCode, key: StringKey): Scene {
   return {
     name,
+    isVariation: true,
     stubs: { extract: createRefusal(code) },
     shows: app => app.getMessage(key),
   };
@@ -48,6 +49,7 @@ export const DOCUMENT_SCENES = defineScenes(
     },
     {
       name: 'extracting',
+      isVariation: true,
       stubs: { extract: 'pending' },
       shows: app => app.getMessage('document.extracting'),
     },
@@ -62,7 +64,11 @@ export const DOCUMENT_SCENES = defineScenes(
       steps: app => pickLease(app, LONG_LEASE),
       shows: app => app.getMessage('document.part', { number: 2, total: 3 }),
     },
-    { name: 'result', shows: app => app.getText('Rental agreement') },
+    {
+      name: 'result',
+      isVariation: true,
+      shows: app => app.getText('Rental agreement'),
+    },
     {
       name: 'with-original',
       async steps(app) {
@@ -83,16 +89,19 @@ export const DOCUMENT_SCENES = defineScenes(
     defineRefusal('failed', 'engine_failed', 'errors.failedTitle'),
     {
       name: 'no-text',
+      isVariation: true,
       steps: app => pickLease(app, [[]]),
       shows: app => app.getMessage('document.noTextTitle'),
     },
     {
       name: 'already-in',
+      isVariation: true,
       settings: { targetLang: 'es' },
       shows: app => app.getMessage('result.alreadyIn', app.nameLanguage('es')),
     },
     {
       name: 'offline',
+      isVariation: true,
       steps: app => app.setOffline(true),
       shows: app => app.getMessage('errors.offline'),
     },

@@ -31,6 +31,7 @@ export const FULL_SCREEN_SCENES = defineScenes(
     },
     {
       name: 'turned',
+      isVariation: true,
       async steps(app) {
         await showFullScreen(app, PHRASE);
         await getTurnButton(app).click();

@@ -12,27 +12,31 @@ export const HISTORY_SCENES = defineScenes(
     { name: 'list', shows: app => app.getMessage('history.yesterday') },
     {
       name: 'starred',
+      isVariation: true,
       steps: app => app.select('history.starred'),
       shows: app => app.getText('Contrato.docx'),
     },
     {
       name: 'search',
+      isVariation: true,
       steps: app => app.fill('history.search', 'train'),
       shows: app => app.getText('Lyon'),
     },
     {
       name: 'mid-swipe',
-      steps: app => dragRow(app.getRow(ENTRIES.voice.resultText)),
-      shows: app => app.getRow(ENTRIES.voice.resultText),
+      isVariation: true,
+      steps: app => dragRow(app.getButtonWith(ENTRIES.voice.resultText)),
+      shows: app => app.getButtonWith(ENTRIES.voice.resultText),
     },
     {
       name: 'undo-toast',
-      steps: app => swipeRow(app.getRow(ENTRIES.voice.resultText)),
+      steps: app => swipeRow(app.getButtonWith(ENTRIES.voice.resultText)),
       shows: app => app.getButton('actions.undo'),
     },
     {
       name: 'delete-starred-dialog',
-      steps: app => swipeRow(app.getRow(ENTRIES.camera.resultText)),
+      isVariation: true,
+      steps: app => swipeRow(app.getButtonWith(ENTRIES.camera.resultText)),
       shows: app => app.getMessage('history.deleteStarredTitle'),
     },
     {
@@ -48,6 +52,7 @@ export const HISTORY_SCENES = defineScenes(
     },
     {
       name: 'load-failed',
+      isVariation: true,
       beforeLaunch: page => breakStorage(page, HISTORY_READ),
       shows: app => app.getMessage('history.loadFailedTitle'),
     },
@@ -58,17 +63,20 @@ export const HISTORY_SCENES = defineScenes(
     },
     {
       name: 'nothing-starred',
+      isVariation: true,
       history: [ENTRIES.voice],
       steps: app => app.select('history.starred'),
       shows: app => app.getMessage('history.noStarredTitle'),
     },
     {
       name: 'no-match',
+      isVariation: true,
       steps: app => app.fill('history.search', 'passport'),
       shows: app => app.getMessage('search.noMatchTitle'),
     },
     {
       name: 'off',
+      isVariation: true,
       history: [],
       settings: { historyEnabled: false },
       shows: app => app.getMessage('history.offTitle'),

@@ -44,6 +44,7 @@ export const HOME_SCENES = defineScenes(
     },
     {
       name: 'basic',
+      isVariation: true,
       stubs: { translate: 'forward' },
       steps: app => translateText(app, 'The garden is behind the old house.'),
       shows: app => app.getMessage('result.basic'),
@@ -63,6 +64,7 @@ export const HOME_SCENES = defineScenes(
     },
     {
       name: 'right-to-left-result',
+      isVariation: true,
       settings: { targetLang: 'ar' },
       stubs: stubFromEnglish('USB غير متوفر هنا.'),
       steps: app => translateText(app, 'USB is not available here.'),
@@ -70,6 +72,7 @@ export const HOME_SCENES = defineScenes(
     },
     {
       name: 'cut-notice',
+      isVariation: true,
       stubs: stubFromEnglish(LONG_MESSAGE.spanish),
       steps: app => app.fill('home.inputLabel', OVERLONG_MESSAGE),
       shows: app =>
@@ -85,6 +88,7 @@ export const HOME_SCENES = defineScenes(
     },
     {
       name: 'no-voice-toast',
+      isVariation: true,
       settings: { targetLang: 'ca' },
       stubs: stubFromEnglish('On és l’estació de tren més propera?'),
       async steps(app) {
@@ -95,12 +99,14 @@ export const HOME_SCENES = defineScenes(
     },
     {
       name: 'save-failed-toast',
+      isVariation: true,
       beforeLaunch: page =>
         breakStorage(page, { method: 'setItem', collection: 'history' }),
       shows: app => app.getMessage('toasts.saveFailed'),
     },
     {
       name: 'history-off-dialog',
+      isVariation: true,
       settings: { historyEnabled: false },
       async steps(app) {
         await translateQuestion(app);

@@ -16,6 +16,7 @@ export const HOME_NOTICE_SCENES = defineScenes(
     },
     {
       name: 'phrasebook-only',
+      isVariation: true,
       settings: { targetLang: 'de' },
       steps: app => translateText(app, 'The garden is behind the old house.'),
       shows: app =>
@@ -23,6 +24,7 @@ export const HOME_NOTICE_SCENES = defineScenes(
     },
     {
       name: 'unsupported',
+      isVariation: true,
       stubs: { translate: createRefusal('unsupported_language', 'is') },
       steps: app => translateText(app, 'Hvar er næsta sundlaug?'),
       shows: app =>
@@ -36,11 +38,13 @@ export const HOME_NOTICE_SCENES = defineScenes(
     },
     {
       name: 'failed',
+      isVariation: true,
       stubs: { translate: createRefusal('engine_failed') },
       shows: app => app.getMessage('errors.failedTitle'),
     },
     {
       name: 'unavailable',
+      isVariation: true,
       stubs: { translate: createRefusal('engine_unavailable') },
       shows: app => app.getMessage('errors.unavailableTitle'),
     },
@@ -51,6 +55,7 @@ export const HOME_NOTICE_SCENES = defineScenes(
     },
     {
       name: 'timeout',
+      isVariation: true,
       stubs: { translate: 'pending' },
       async steps(app) {
         await translateQuestion(app);
@@ -66,6 +71,7 @@ export const HOME_NOTICE_SCENES = defineScenes(
     },
     {
       name: 'offline-with-text',
+      isVariation: true,
       stubs: { translate: 'pending' },
       async steps(app) {
         await translateQuestion(app);

@@ -10,6 +10,7 @@ export const INCOMING_SCENES = defineScenes(
   [
     {
       name: 'loading',
+      isVariation: true,
       stubs: { translate: 'pending' },
       shows: app => app.getByRole('progressbar', 'result.loading'),
     },
@@ -34,11 +35,13 @@ export const INCOMING_SCENES = defineScenes(
     },
     {
       name: 'failed',
+      isVariation: true,
       stubs: { translate: createRefusal('engine_failed') },
       shows: app => app.getMessage('errors.failedTitle'),
     },
     {
       name: 'offline',
+      isVariation: true,
       stubs: { translate: 'pending' },
       steps: app => app.setOffline(true),
       shows: app => app.getMessage('errors.offlineTitle'),

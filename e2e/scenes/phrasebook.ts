@@ -22,6 +22,7 @@ export const PHRASEBOOK_SCENES = defineScenes(
     },
     {
       name: 'health',
+      isVariation: true,
       async steps(app) {
         await waitForDownload(app);
         await app.select('phrasebook.categories.health');
@@ -30,16 +31,19 @@ export const PHRASEBOOK_SCENES = defineScenes(
     },
     {
       name: 'right-to-left',
+      isVariation: true,
       settings: { targetLang: 'ar' },
       shows: app => app.getMessage('phrasebook.savedOffline'),
     },
     {
       name: 'search',
+      isVariation: true,
       steps: app => searchPhrases(app, 'where'),
       shows: app => app.getText('Bahnhof'),
     },
     {
       name: 'no-match',
+      isVariation: true,
       steps: app => searchPhrases(app, 'submarine'),
       shows: app => app.getMessage('search.noMatchTitle'),
     },
@@ -50,6 +54,7 @@ export const PHRASEBOOK_SCENES = defineScenes(
     },
     {
       name: 'partly-saved',
+      isVariation: true,
       stubs: {
         translate: request =>
           readSourceText(request).includes('ambulance')
@@ -62,11 +67,13 @@ export const PHRASEBOOK_SCENES = defineScenes(
     },
     {
       name: 'failed',
+      isVariation: true,
       stubs: { translate: createRefusal('engine_unavailable') },
       shows: app => app.getMessage('errors.unavailableTitle'),
     },
     {
       name: 'offline',
+      isVariation: true,
       stubs: { translate: 'pending' },
       steps: app => app.setOffline(true),
       shows: app => app.getMessage('phrasebook.notSavedTitle'),

@@ -22,6 +22,7 @@ export const PICKER_SCENES = defineScenes(
     },
     {
       name: 'source',
+      isVariation: true,
       steps: app =>
         app.press('languages.fromValue', {
           language: app.strings.format('languages.detect'),
@@ -30,6 +31,7 @@ export const PICKER_SCENES = defineScenes(
     },
     {
       name: 'search',
+      isVariation: true,
       steps: app => searchLanguages(app, 'po'),
       shows: app => app.getText('Polski'),
     },
@@ -40,6 +42,7 @@ export const PICKER_SCENES = defineScenes(
     },
     {
       name: 'spoken',
+      isVariation: true,
       path: '/voice',
       steps: app => app.press('languages.choose'),
       shows: app => app.getMessage('languages.typingOnly'),

@@ -11,7 +11,7 @@ export const SETTINGS_SCENES = defineScenes(
     {
       name: 'appearance-dialog',
       steps: app =>
-        app.getRow(app.strings.format('settings.appearance')).click(),
+        app.getButtonWith(app.strings.format('settings.appearance')).click(),
       shows: app => app.getButton('settings.appearances.dark'),
     },
   ],
@@ -26,11 +26,13 @@ export const EXPORT_SCENES = defineScenes('export', { path: '/backup' }, [
   { name: 'list', shows: app => app.getMessage('backup.note') },
   {
     name: 'nothing-toast',
+    isVariation: true,
     steps: app => app.press('backup.exportAll'),
     shows: app => app.getMessage('backup.nothingToExport'),
   },
   {
     name: 'imported-toast',
+    isVariation: true,
     steps: app => importBackup(app, 1, HISTORY),
     shows: app => app.getMessage('backup.imported', { count: HISTORY.length }),
   },
@@ -41,6 +43,7 @@ export const EXPORT_SCENES = defineScenes('export', { path: '/backup' }, [
   },
   {
     name: 'newer-version-dialog',
+    isVariation: true,
     steps: app => importBackup(app, 2, HISTORY),
     shows: app => app.getMessage('backup.newerVersion'),
   },
@@ -50,6 +53,7 @@ export const ABOUT_SCENES = defineScenes('about', { path: '/about' }, [
   { name: 'top', shows: app => app.getMessage('about.privacyMessage') },
   {
     name: 'licences',
+    isVariation: true,
     steps: app => app.getText('Phosphor Icons').scrollIntoViewIfNeeded(),
     shows: app => app.getText('Phosphor Icons'),
   },

@@ -43,6 +43,7 @@ export const VOICE_SCENES = defineScenes(
     },
     {
       name: 'recording',
+      isVariation: true,
       steps(app) {
         stubTranscripts(app, [
           'I would like a table for two',
@@ -60,6 +61,7 @@ export const VOICE_SCENES = defineScenes(
     },
     {
       name: 'translating',
+      isVariation: true,
       stubs: { translate: 'pending' },
       steps: dictateRequest,
       shows: app => app.getByRole('progressbar', 'result.loading'),
@@ -79,6 +81,7 @@ export const VOICE_SCENES = defineScenes(
     },
     {
       name: 'silence-toast',
+      isVariation: true,
       stubs: { stt: { json: { text: '' } } },
       steps: recordUntilUpload,
       shows: app => app.getMessage('voice.silence'),
@@ -91,6 +94,7 @@ export const VOICE_SCENES = defineScenes(
     },
     {
       name: 'language-unavailable',
+      isVariation: true,
       settings: { sourceLang: 'it' },
       shows: app => app.getMessage('voice.unavailableMessage'),
     },
@@ -102,6 +106,7 @@ export const VOICE_SCENES = defineScenes(
     },
     {
       name: 'offline',
+      isVariation: true,
       steps: app => app.setOffline(true),
       shows: app => app.getMessage('errors.offline'),
     },

@@ -42,8 +42,8 @@ export class App {
     return this.getByRole('button', key, values);
   }
 
-  /** A row's name also holds its value or its other lines. */
-  getRow(text: string): Locator {
+  /** For a button whose name holds more than `text`, as a row's does. */
+  getButtonWith(text: string): Locator {
     return this.page.getByRole('button', { name: text });
   }
 

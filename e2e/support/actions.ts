@@ -21,7 +21,9 @@ export function createIncomingPath(text: string): string {
 }
 
 export async function openInterfacePicker(app: App): Promise<void> {
-  await app.getRow(app.strings.format('settings.interfaceLanguage')).click();
+  await app
+    .getButtonWith(app.strings.format('settings.interfaceLanguage'))
+    .click();
 }
 
 /** Chooses a language in the open picker. */
@@ -85,6 +87,18 @@ export async function dragCropFrame(
   await touch.release();
 }
 
+/** The button with which one side of a conversation speaks or types. */
+export function getSideButton(
+  app: App,
+  action: 'speakIn' | 'typeIn',
+  language: string,
+): Locator {
+  const values = app.nameLanguage(language);
+  return app.getButtonWith(
+    app.strings.format(`conversation.${action}`, values),
+  );
+}
+
 /** Presses `button`, and stops the recording once `transcript` has appeared. */
 export async function dictate(
   app: App,
@@ -93,5 +107,5 @@ export async function dictate(
 ): Promise<void> {
   await button.click();
   await expect(app.getText(transcript)).toBeVisible();
-  await app.press('voice.stop');
+  await app.getButtonWith(app.strings.format('voice.stop')).click();
 }

@@ -11,7 +11,10 @@ import { DEV_DIRECTORY, EXPORT_DIRECTORY } from './paths';
  */
 export const INLINED_BACKEND_PORT = 18_787;
 
-/** Exports the development entry for the browser into `EXPORT_DIRECTORY`. */
+/**
+ * Exports the development entry for the browser into `EXPORT_DIRECTORY`.
+ * Minifying would take most of the time of an export without a cache.
+ */
 export async function exportPreview(): Promise<void> {
   // Metro caches inlined variables under TMPDIR and does not notice a change.
   const cacheDirectory = path.join(tmpdir(), 'tolka-preview-export');

@@ -31,7 +31,7 @@ async function expectDishesOnly(app: App, upload: Buffer): Promise<void> {
   expect(await measureImageDifference(upload, expectedCrop)).toBeLessThan(
     MAX_IMAGE_DIFFERENCE,
   );
-  await expect(app.getRow(MENU_ITEMS[0]!.dish)).toHaveText(DISHES);
+  await expect(app.getButtonWith(MENU_ITEMS[0]!.dish)).toHaveText(DISHES);
 }
 
 test.beforeEach(async ({ app }) => {
@@ -45,7 +45,7 @@ test('check 7: shows the text of a cropped gallery photo and its translation', a
 
   await cropToDishes(app);
 
-  await expect(app.getRow(MENU_ITEMS[0]!.dish)).toHaveText(DISHES);
+  await expect(app.getButtonWith(MENU_ITEMS[0]!.dish)).toHaveText(DISHES);
   // Once over the photo, and once in the result card.
   await expect(app.getText(/fish.+duck.+tomato.+apple/is)).toHaveCount(2);
 });

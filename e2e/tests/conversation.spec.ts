@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { startServerProcess } from '../../server/src/testing/startServerProcess';
-import { dictate } from '../support/actions';
+import { dictate, getSideButton } from '../support/actions';
 import { startLoopbackServer } from '../support/startLoopbackServer';
 import { loadStrings } from '../support/strings';
 import { expect, test } from '../support/test';
@@ -29,8 +29,8 @@ test('check 6: shows and speaks the French translation, then activates side B', 
   app,
   spokenUtterances,
 }) => {
-  const sideA = app.getButton('conversation.speakIn', app.nameLanguage('en'));
-  const sideB = app.getButton('conversation.speakIn', app.nameLanguage('fr'));
+  const sideA = getSideButton(app, 'speakIn', 'en');
+  const sideB = getSideButton(app, 'speakIn', 'fr');
   await app.launch('/conversation', { settings: { targetLang: 'fr' } });
 
   await dictate(app, sideA, TRANSCRIPT);

@@ -14,13 +14,13 @@ test('swiping the top row twice deletes two entries, also after a reload', async
 }) => {
   const rows = getHistoryRows(app);
 
-  await swipeRow(app.getRow(ENTRIES.voice.resultText));
+  await swipeRow(app.getButtonWith(ENTRIES.voice.resultText));
   await expect(rows).toHaveCount(2);
-  await swipeRow(app.getRow(ENTRIES.text.resultText));
+  await swipeRow(app.getButtonWith(ENTRIES.text.resultText));
   await expect(rows).toHaveCount(1);
   await page.reload();
 
-  await expect(app.getRow(ENTRIES.phrase.resultText)).toBeVisible();
+  await expect(app.getButtonWith(ENTRIES.phrase.resultText)).toBeVisible();
   await expect(rows).toHaveCount(1);
 });
 
@@ -28,7 +28,7 @@ test.describe('in Arabic', () => {
   test.use({ locale: 'ar' });
 
   test('swiping a row to the right deletes it', async ({ app }) => {
-    const row = app.getRow(ENTRIES.voice.resultText);
+    const row = app.getButtonWith(ENTRIES.voice.resultText);
     await expect(row).toHaveCSS('direction', 'rtl');
 
     await swipeRow(row);

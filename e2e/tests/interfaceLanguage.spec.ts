@@ -39,5 +39,5 @@ test('check 12: keeps the typed text and the history', async ({
     TYPED_TEXT,
   );
   await arabicApp.openTab('history');
-  await expect(arabicApp.getRow(ENTRIES.voice.resultText)).toBeVisible();
+  await expect(arabicApp.getButtonWith(ENTRIES.voice.resultText)).toBeVisible();
 });

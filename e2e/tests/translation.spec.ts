@@ -41,7 +41,7 @@ for (const { origin, text, result } of SENTENCES) {
       await app.select('history.starred');
 
       await expect(app.getByRole('radio', 'history.starred')).toBeChecked();
-      await expect(app.getRow(result)).toBeVisible();
+      await expect(app.getButtonWith(result)).toBeVisible();
     });
 
     test('check 3: disables Translate offline, and still opens History', async ({
@@ -54,7 +54,7 @@ for (const { origin, text, result } of SENTENCES) {
       await expect(app.getMessage('errors.offline')).toBeVisible();
       await expect(app.getButton('actions.translate')).toBeDisabled();
       await app.openTab('history');
-      await expect(app.getRow(result)).toBeVisible();
+      await expect(app.getButtonWith(result)).toBeVisible();
     });
   });
 }
