@@ -27,12 +27,19 @@ export async function sendRequest(
   const client = serverUrl.startsWith('https:') ? https : http;
   const method = body === undefined ? 'GET' : 'POST';
   const request = client.request(serverUrl, { method, ...options }).end(body);
+  // An early refusal arrives while the body is still being sent. A reset after
+  // it is no failure, but the exchange lasts until the sending has ended.
+  const closed = new Promise(resolve => request.on('close', resolve));
+  request
+    .on('error', () => {})
+    .on('socket', socket => {
+      if (!request.reusedSocket) socket.on('error', () => {});
+    });
   const [response] = await once(request, 'response');
-  // Once the response has begun, its own stream reports a broken connection.
-  request.on('error', () => {});
 
   const { statusCode, headers } = response;
   const bytes = await buffer(response);
+  await closed;
   const isJson = headers['content-type']?.startsWith('application/json');
   const json = isJson ? JSON.parse(bytes.toString()) : undefined;
   return {

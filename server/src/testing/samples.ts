@@ -17,7 +17,7 @@ const NOUNS = [
   ['garden', 'jardín'],
   ['window', 'ventana'],
   ['bridge', 'puente'],
-  ['kitchen', 'cocina'],
+  ['island', 'isla'],
   ['mountain', 'montaña'],
   ['bicycle', 'bicicleta'],
 ] as const;
