@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { BoundedQueue, MAX_WAIT_MS } from './BoundedQueue';
+import { BoundedQueue } from './BoundedQueue';
 
+const MAX_WAIT_MS = 1_000;
 const { signal } = new AbortController();
 
 function createBusyQueue() {
@@ -8,6 +9,7 @@ function createBusyQueue() {
     name: 'test',
     concurrency: 1,
     maxWaitingCount: 1,
+    maxWaitMs: MAX_WAIT_MS,
   });
   let finishTask;
   const runningTask = queue.run(
@@ -36,14 +38,14 @@ describe('BoundedQueue', () => {
     });
   });
 
-  it('refuses a task that has waited for MAX_WAIT_MS', async () => {
+  it('refuses a task that has waited for maxWaitMs', async () => {
     const { queue } = createBusyQueue();
     const result = queue.run(async () => {}, signal);
     vi.advanceTimersByTime(MAX_WAIT_MS);
     await expect(result).rejects.toMatchObject({ code: 'rate_limited' });
   });
 
-  it('lets a task run for longer than MAX_WAIT_MS', async () => {
+  it('lets a task run for longer than maxWaitMs', async () => {
     const { runningTask, finishTask } = createBusyQueue();
     vi.advanceTimersByTime(MAX_WAIT_MS);
     finishTask('result');

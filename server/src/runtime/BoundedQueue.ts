@@ -3,12 +3,13 @@ import PQueue from 'p-queue';
 import { ServiceError } from '../ServiceError';
 
 /** A task that starts later might miss its deadline, so it is refused as busy. */
-export const MAX_WAIT_MS = REQUEST_TIMEOUT_MS / 2;
+const DEFAULT_MAX_WAIT_MS = REQUEST_TIMEOUT_MS / 2;
 
 export interface BoundedQueueOptions {
   name: string;
   concurrency: number;
   maxWaitingCount: number;
+  maxWaitMs?: number;
 }
 
 /** Runs tasks with limited concurrency and refuses new ones when it is full. */
@@ -21,7 +22,7 @@ export class BoundedQueue {
 
   /**
    * Rejects with `rate_limited` if the queue is full or the task waits for
-   * `MAX_WAIT_MS`. An abort rejects at once and frees the task's slot, so a
+   * `maxWaitMs`. An abort rejects at once and frees the task's slot, so a
    * running task must stop on `signal` too.
    */
   async run<Result>(
@@ -36,11 +37,12 @@ export class BoundedQueue {
       );
     }
 
+    const { maxWaitMs = DEFAULT_MAX_WAIT_MS } = this.options;
     const waitController = new AbortController();
     const waitTimer = setTimeout(() => {
-      const message = `${name} queue had no free slot for ${MAX_WAIT_MS} ms`;
+      const message = `${name} queue had no free slot for ${maxWaitMs} ms`;
       waitController.abort(new ServiceError('rate_limited', message));
-    }, MAX_WAIT_MS);
+    }, maxWaitMs);
     const startTask = (): Promise<Result> => {
       clearTimeout(waitTimer);
       return task();

@@ -7,6 +7,9 @@ import { isPocketsphinxInstalled, runPocketsphinx } from './runPocketsphinx';
 
 const PROCESS_COUNT = 3;
 
+/** On a busy server, decoding needs the rest of the request's time. */
+const MAX_WAIT_MS = 3_000;
+
 /** One process would miss the deadline on the longest upload: all share it. */
 const PART_LENGTH = (MAX_AUDIO_SECONDS / PROCESS_COUNT) * ENGINE_SAMPLE_RATE;
 
@@ -16,6 +19,7 @@ export function createPocketsphinxEngine(): SpeechEngine {
     name: 'pocketsphinx',
     concurrency: PROCESS_COUNT,
     maxWaitingCount: PROCESS_COUNT,
+    maxWaitMs: MAX_WAIT_MS,
   });
 
   return {

@@ -10,9 +10,6 @@ import { withUnlinkedFile } from './withUnlinkedFile';
 const PROGRAM = 'pocketsphinx_batch';
 const MODEL_DIRECTORY = '/usr/share/pocketsphinx/model/en-us';
 
-/** Yields the processor to translation, without starving under load. */
-const NICENESS = 5;
-
 const DECODER_OPTIONS = {
   '-hmm': path.join(MODEL_DIRECTORY, 'en-us'),
   '-lm': path.join(MODEL_DIRECTORY, 'en-us.lm.bin'),
@@ -41,11 +38,7 @@ async function decodeFiles(
     '-ctl': paths.control,
     '-hyp': paths.output,
   });
-  const { exitCode } = await runProgram(
-    'nice',
-    ['-n', String(NICENESS), PROGRAM, ...options.flat()],
-    { signal },
-  );
+  const { exitCode } = await runProgram(PROGRAM, options.flat(), { signal });
   // The exit code is 0 even if the audio could not be read.
   const output = await readFile(paths.output, 'utf8');
   const words = HYPOTHESIS_PATTERN.exec(output)?.[1];
