@@ -23,7 +23,23 @@ function readNativeStrings(): ExpoConfig['locales'] {
     };
     return [path.basename(fileName, '.json'), strings];
   });
-  return Object.fromEntries(entries);
+  const locales = Object.fromEntries(entries);
+  // Android looks Hebrew and Indonesian resources up under their legacy codes.
+  return {
+    ...locales,
+    iw: { android: locales.he.android },
+    in: { android: locales.id.android },
+  };
+}
+
+// Both platforms block cleartext traffic in a release build.
+if (
+  process.env.NODE_ENV === 'production' &&
+  !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
+) {
+  throw new Error(
+    'A release build requires EXPO_PUBLIC_API_URL, the https:// address of the backend',
+  );
 }
 
 const { translateMenuLabel, ...permissionTexts } = english.native;

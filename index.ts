@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { readApiUrl } from '@/config/apiUrl';
+import { API_URL } from '@/config/apiUrl';
 import { createPhoneDevice } from '@/device/createPhoneDevice';
 import { registerApp } from '@/root/registerApp';
 import { createHttpTranslationApi } from '@/services/createHttpTranslationApi';
 
 registerApp({
-  api: createHttpTranslationApi(readApiUrl()),
+  api: createHttpTranslationApi(API_URL),
   storage: AsyncStorage,
   device: createPhoneDevice(),
 });

@@ -8,8 +8,8 @@ import {
 } from '@tolka/contract';
 
 export const FAKE_TRANSCRIPT = 'Is this the train to Lyon?';
-export const FAKE_PHOTO_LINES = ['Onion soup 8.50', 'Apple tart 7.00'];
-export const FAKE_DOCUMENT_TEXT = 'Rental agreement\nThe rent is due monthly.';
+const FAKE_PHOTO_LINES = ['Onion soup 8.50', 'Apple tart 7.00'];
+const FAKE_DOCUMENT_TEXT = 'Rental agreement\nThe rent is due monthly.';
 
 const DICTIONARY: DictionaryEntry[] = [
   {

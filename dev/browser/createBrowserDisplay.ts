@@ -30,6 +30,7 @@ export function createBrowserDisplay(): Display {
 
   return {
     layoutDirection,
+    reload: async () => location.reload(),
     async reloadInDirection(direction) {
       localStorage.setItem(DIRECTION_KEY, direction);
       location.assign('/');

@@ -1,13 +1,19 @@
 import { setAudioModeAsync } from 'expo-audio';
 
-/**
- * iOS mutes the default session with the silent switch, and leaves the session
- * record-only after a recording. Call this before every playback.
- */
+const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true };
+
+/** Call before every playback: iOS mutes the default session with the silent switch. */
 export function enablePlayback(): Promise<void> {
   return setAudioModeAsync({
-    allowsRecording: false,
-    playsInSilentMode: true,
-    interruptionMode: 'duckOthers',
+    ...PLAYBACK_MODE,
+    interruptionMode: 'mixWithOthers',
   });
+}
+
+/**
+ * A recording leaves the iOS session record-only, in the quiet `measurement`
+ * mode. expo-audio restores the default mode only together with `doNotMix`.
+ */
+export function resetSessionAfterRecording(): Promise<void> {
+  return setAudioModeAsync({ ...PLAYBACK_MODE, interruptionMode: 'doNotMix' });
 }

@@ -7,6 +7,7 @@ import { I18nManager } from 'react-native';
 export interface Display {
   /** The direction of native views, which is fixed until a reload. */
   layoutDirection: TextDirection;
+  reload(): Promise<void>;
   reloadInDirection(direction: TextDirection): Promise<void>;
   /** Returns the function that lets the screen sleep again. */
   keepAwake(tag: string): () => void;
@@ -17,11 +18,13 @@ export interface Display {
 export const display: Display = {
   layoutDirection: I18nManager.isRTL ? 'rtl' : 'ltr',
 
+  reload: () => reloadAppAsync(),
+
   async reloadInDirection(direction) {
     // Without allowRTL(false), a right-to-left device keeps its own direction.
     I18nManager.allowRTL(direction === 'rtl');
     I18nManager.forceRTL(direction === 'rtl');
-    await reloadAppAsync('The layout direction changed');
+    await reloadAppAsync();
   },
 
   keepAwake(tag) {

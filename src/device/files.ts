@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 /** A temporary copy of a file that the user picked. */
 export interface PickedFile {
@@ -38,6 +39,7 @@ async function pickDirectory(): Promise<Directory | null> {
 
 /** Android numbers a name that is taken; iOS refuses it. */
 function findUnusedName(directory: Directory, name: string): string {
+  if (Platform.OS === 'android') return name;
   const usedNames = new Set(directory.list().map(item => item.name));
   let candidate = name;
   for (let number = 2; usedNames.has(candidate); number++) {

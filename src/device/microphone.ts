@@ -5,7 +5,7 @@ import {
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
 import type { AudioInput } from '@/audio/AudioInput';
-import { enablePlayback } from './audioSession';
+import { resetSessionAfterRecording } from './audioSession';
 import type { Permission } from './permission';
 
 export interface Microphone extends AudioInput {
@@ -24,7 +24,7 @@ export function createMicrophone(): Microphone {
     } finally {
       openStream?.removeAllListeners('audioStreamBuffer');
       openStream?.release();
-      await enablePlayback();
+      await resetSessionAfterRecording();
     }
   }
 

@@ -45,6 +45,7 @@ export const photos: Photos = {
     const scale = maxSideLength / Math.max(image.width, image.height);
     if (scale < 1) {
       context.resize({ width: Math.max(1, Math.round(image.width * scale)) });
+      image.release();
       image = await context.renderAsync();
     }
     try {

@@ -18,7 +18,7 @@ describe('speechSynthesizer', () => {
     speechSynthesizer.speak(UTTERANCE, new AbortController().signal),
   );
 
-  it("is audible with the iPhone's silent switch on", () => {
+  it("asks for a session that plays with the iPhone's silent switch on", () => {
     expect(setAudioModeAsync).toHaveBeenCalledWith(
       expect.objectContaining({
         playsInSilentMode: true,

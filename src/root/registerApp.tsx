@@ -5,6 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
 import type { AppServices } from '@/services/AppServices';
 import { AppProviders } from './AppProviders';
+import { createRemountGuard } from './createRemountGuard';
 
 const routeContext = require.context('../routes');
 
@@ -13,12 +14,15 @@ export function registerApp(
   services: AppServices,
   Root: ComponentType<PropsWithChildren> = Fragment,
 ): void {
+  const RemountGuard = createRemountGuard(services.device.display.reload);
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <Root>
-      <AppProviders services={services}>
-        <ExpoRoot context={routeContext} />
-      </AppProviders>
+      <RemountGuard>
+        <AppProviders services={services}>
+          <ExpoRoot context={routeContext} />
+        </AppProviders>
+      </RemountGuard>
     </Root>
   ));
 }
