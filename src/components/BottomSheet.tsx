@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -50,6 +51,7 @@ export function BottomSheet({
 
   return (
     <View style={[styles.scrim, { paddingTop: insets.top + TOP_GAP }]}>
+      <StatusBar style="light" />
       <Pressable
         accessible={false}
         tabIndex={-1}

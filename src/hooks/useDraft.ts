@@ -4,7 +4,7 @@ import { useAppRuntime } from '@/services/AppRuntime';
 import type { DraftName } from '@/services/uiState';
 
 /** Sets the text of a tab's input field, from any screen. */
-export function useSetDraft(name: DraftName): (text: string) => void {
+function useSetDraft(name: DraftName): (text: string) => void {
   const { ui } = useAppRuntime();
   return useCallback(
     text =>
@@ -26,5 +26,15 @@ export function useShowWord(): (word: string) => void {
   return word => {
     setQuery(word);
     setWord(word.trim());
+  };
+}
+
+/** Puts a text in Home's input field and has it translated. */
+export function useSubmitHomeText(): (text: string) => void {
+  const setText = useSetDraft('home');
+  const setSubmittedText = useSetDraft('homeSubmitted');
+  return text => {
+    setText(text);
+    setSubmittedText(text);
   };
 }

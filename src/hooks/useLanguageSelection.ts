@@ -18,6 +18,11 @@ export interface LanguageSelection {
   chooseTarget(): void;
 }
 
+export interface SpokenLanguageSelection extends LanguageSelection {
+  /** False while `pair.source` is only a suggestion. */
+  isSourceChosen: boolean;
+}
+
 export function useLanguagePicker(): (request: LanguageRequest) => void {
   const { ui } = useAppRuntime();
   return languageRequest => {
@@ -68,7 +73,7 @@ export function useWrittenLanguages(): LanguageSelection {
  */
 export function useSpokenLanguages(
   role: 'spoken' | 'conversation',
-): LanguageSelection & { isSourceChosen: boolean } {
+): SpokenLanguageSelection {
   const updateSettings = useUpdateSettings();
   const sourceLang = useSetting('sourceLang');
   const spokenLang = useSetting('spokenLang');

@@ -1,5 +1,6 @@
 import { AUTO_DETECT } from '@tolka/contract';
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Playback } from '@/components/SpeakButton';
@@ -10,7 +11,7 @@ import { useFeedback } from './useFeedback';
 import { useServedLanguage } from './useServedLanguages';
 
 /** Speaks at the chosen rate, and tells the user if that is not possible. */
-export function useSpeak(): (utterance: Utterance) => Promise<void> {
+function useSpeak(): (utterance: Utterance) => Promise<void> {
   const { t } = useTranslation();
   const { speechPlayer, settings } = useAppRuntime();
   const { showToast } = useFeedback();
@@ -22,7 +23,16 @@ export function useSpeak(): (utterance: Utterance) => Promise<void> {
   };
 }
 
-/** The state of one Speak button. Its speech stops when the button goes away. */
+/** Speaks only while the user has auto-speak on. */
+export function useAutoSpeak(): (utterance: Utterance) => Promise<void> {
+  const { settings } = useAppRuntime();
+  const speak = useSpeak();
+  return async utterance => {
+    if (settings.store.getState().autoSpeak) await speak(utterance);
+  };
+}
+
+/** The state of one Speak button. Its speech stops when the button leaves the view. */
 export function usePlayback(utterance: Utterance): Playback {
   const { text, language, audioUrl } = utterance;
   const { speechPlayer } = useAppRuntime();
@@ -35,11 +45,13 @@ export function usePlayback(utterance: Utterance): Playback {
   const voices = useStore(speechPlayer.store, state => state.voices);
   const hasVoice = voices ? !!selectVoice(voices, language) : isVoiceLikely;
 
-  useEffect(
-    () => () => {
-      if (speechPlayer.isPlaying({ text, language })) speechPlayer.stop();
-    },
-    [speechPlayer, text, language],
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (speechPlayer.isPlaying({ text, language })) speechPlayer.stop();
+      },
+      [speechPlayer, text, language],
+    ),
   );
 
   if (isPlaying)

@@ -21,7 +21,7 @@ export function useShowFullScreen(): (content: FullScreenContent) => void {
 /** The actions of a result card. Each of them also saves the translation. */
 export function useResultActions(
   translation: Translation,
-  saved: HistoryLink,
+  historyLink: HistoryLink,
 ): ResultActions {
   const { t } = useTranslation();
   const { system } = useAppRuntime().device;
@@ -31,13 +31,13 @@ export function useResultActions(
   const playback = usePlayback({ text: resultText, language: targetLang });
 
   const withSave = (action: () => unknown) => (): void => {
-    saved.saveOnce();
+    historyLink.saveOnce();
     action();
   };
 
   return {
-    isStarred: saved.isStarred,
-    toggleStar: saved.toggleStar,
+    isStarred: historyLink.isStarred,
+    toggleStar: historyLink.toggleStar,
     playback: { ...playback, toggle: withSave(playback.toggle) },
     copy: withSave(() =>
       system.copyText(resultText).then(() => showToast(t('toasts.copied'))),

@@ -21,6 +21,8 @@ export function useSavedTranslation(
 ): SavedTranslation {
   const { record, saveAndStar, setStarred } = useHistoryActions();
   const [link, setLink] = useState<{ translation: Translation; id: string }>();
+  // The same object can come back from the query cache as a new request.
+  if (link && link.translation !== translation) setLink(undefined);
   const savedId = link?.translation === translation ? link.id : null;
   const savedEntry = useHistoryEntry(savedId);
 

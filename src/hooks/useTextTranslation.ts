@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppRuntime } from '@/services/AppRuntime';
 import type { Translation, TranslationMode } from '@/storage/historyEntry';
 import type { LanguagePair } from '@/text/languagePair';
@@ -26,7 +26,7 @@ export interface TextTranslation {
   /** The translation of the current request, once there is one. */
   translation: Translation | null;
   detectedLang: string | null;
-  saved: SavedTranslation;
+  historyLink: SavedTranslation;
   retry(): void;
 }
 
@@ -38,6 +38,14 @@ interface TextTranslationOptions {
   shouldSave: boolean;
 }
 
+/** False while the screen is covered and another one has changed its languages. */
+function useIsPairCurrent({ source, target }: LanguagePair): boolean {
+  const pairKey = `${source}/${target}`;
+  const [focusedPairKey, setFocusedPairKey] = useState(pairKey);
+  if (useIsFocused() && focusedPairKey !== pairKey) setFocusedPairKey(pairKey);
+  return focusedPairKey === pairKey;
+}
+
 function useTranslationOutcome({
   text,
   pair: { source, target },
@@ -45,7 +53,7 @@ function useTranslationOutcome({
 }: TextTranslationOptions): [TranslationOutcome, retry: () => void] {
   const { api } = useAppRuntime();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
+  const isPairCurrent = useIsPairCurrent({ source, target });
   const request = { text: text.trim(), source, target };
   const isBlank = request.text === '';
 
@@ -66,8 +74,7 @@ function useTranslationOutcome({
         conversation: null,
       };
     },
-    // A covered screen must not follow language changes made on another one.
-    enabled: isOnline && isFocused && !isBlank,
+    enabled: isOnline && isPairCurrent && !isBlank,
     placeholderData: keepPreviousData,
   });
 
@@ -109,9 +116,9 @@ export function useTextTranslation(
   const [outcome, retry] = useTranslationOutcome(options);
   const shown = outcome.status === 'translated' ? outcome : null;
   const translation = shown && !shown.isOutdated ? shown.translation : null;
-  const saved = useSavedTranslation(shown?.translation ?? null);
+  const historyLink = useSavedTranslation(shown?.translation ?? null);
 
-  const saveTranslation = useEffectEvent(saved.saveOnce);
+  const saveTranslation = useEffectEvent(historyLink.saveOnce);
   useEffect(() => {
     if (translation && shouldSave) saveTranslation();
   }, [translation, shouldSave]);
@@ -120,5 +127,5 @@ export function useTextTranslation(
     outcome.status === 'sameLanguage'
       ? pair.target
       : (shown?.translation.detectedLang ?? null);
-  return { outcome, translation, detectedLang, saved, retry };
+  return { outcome, translation, detectedLang, historyLink, retry };
 }

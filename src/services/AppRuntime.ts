@@ -9,9 +9,9 @@ import {
 import type { AppServices } from './AppServices';
 import { Connectivity } from './Connectivity';
 import { SpeechPlayer } from './SpeechPlayer';
-import { superviseApi } from './superviseApi';
 import type { TranslationApi } from './TranslationApi';
 import { INITIAL_UI_STATE, type UiState } from './uiState';
+import { withTimeoutAndFailureReport } from './withTimeoutAndFailureReport';
 
 /** The objects that live as long as the app, built from its `AppServices`. */
 export interface AppRuntime extends Repositories {
@@ -30,17 +30,17 @@ export async function createAppRuntime({
 }: AppServices): Promise<AppRuntime> {
   const preferredLocales = device.system.getPreferredLocales();
   const connectivity = new Connectivity(device.network, api);
-  const supervisedApi = superviseApi(api, () =>
+  const wrappedApi = withTimeoutAndFailureReport(api, () =>
     connectivity.reportNetworkFailure(),
   );
   return {
     ...(await openRepositories(storage, preferredLocales)),
-    api: supervisedApi,
+    api: wrappedApi,
     device,
     connectivity,
     dictation: createDictation({
       input: device.microphone,
-      transcribe: supervisedApi.transcribe,
+      transcribe: wrappedApi.transcribe,
     }),
     speechPlayer: new SpeechPlayer(
       device.speechSynthesizer,

@@ -45,7 +45,7 @@ export class SpeechPlayer {
     const voices = await runWithTimeout(
       () => this.synthesizer.listVoices(),
       BASE_TIMEOUT_MS,
-    ).catch(() => []);
+    ).catch(() => this.store.getState().voices ?? []);
     this.store.setState({ voices });
     return voices;
   }

@@ -1,20 +1,24 @@
 import { getTextDirection } from '@/text/direction';
 import type { AppRuntime } from './AppRuntime';
 
-/** What the app was showing when it reloaded; the id of the stored drafts. */
-type ReloadOrigin = 'settings' | 'launch';
+const SNAPSHOT_ID = 'pending';
 
 /**
  * Reloads the app if the interface language runs against the native layout,
- * which React Native can change only by a reload. Typed text is kept.
+ * which React Native can change only by a reload. Unsaved text is kept.
  */
 export async function reloadForDirection(
-  { settings, reloadDrafts, device, ui }: AppRuntime,
-  origin: ReloadOrigin,
+  { settings, reloadSnapshots, device, ui }: AppRuntime,
+  { shouldReopenSettings }: { shouldReopenSettings: boolean },
 ): Promise<void> {
   const direction = getTextDirection(settings.store.getState().uiLang);
   if (direction === device.display.layoutDirection) return;
-  await reloadDrafts.set(origin, ui.getState().drafts);
+  const { drafts, conversation } = ui.getState();
+  await reloadSnapshots.set(SNAPSHOT_ID, {
+    drafts,
+    conversation,
+    shouldReopenSettings,
+  });
   await device.display.reloadInDirection(direction);
 }
 
@@ -23,9 +27,9 @@ export async function reloadForDirection(
  * to apply cannot cause a loop.
  */
 export async function resumeAfterReload(runtime: AppRuntime): Promise<void> {
-  const [reload] = runtime.reloadDrafts.store.getState();
-  if (!reload) return reloadForDirection(runtime, 'launch');
-  const [origin, drafts] = reload;
-  runtime.ui.setState({ drafts, shouldReopenSettings: origin === 'settings' });
-  await runtime.reloadDrafts.remove([origin]);
+  const snapshot = runtime.reloadSnapshots.get(SNAPSHOT_ID);
+  if (!snapshot)
+    return reloadForDirection(runtime, { shouldReopenSettings: false });
+  runtime.ui.setState(snapshot);
+  await runtime.reloadSnapshots.remove([SNAPSHOT_ID]);
 }

@@ -2,9 +2,14 @@ import type { DialogContent } from '@/components/Dialog';
 import type { ToastContent } from '@/components/Toast';
 import type { ConversationSession } from '@/storage/historyEntry';
 
-/** The input fields of the tabs, and the word that the dictionary shows. */
+/** The input fields of the tabs, and the text that two of them last submitted. */
 export type DraftName =
-  'home' | 'history' | 'dictionary' | 'dictionaryWord' | 'phrasebook';
+  | 'home'
+  | 'homeSubmitted'
+  | 'history'
+  | 'dictionary'
+  | 'dictionaryWord'
+  | 'phrasebook';
 
 export interface LanguageRequest {
   /** `source` offers Detect; `spoken` tags languages without recognition. */

@@ -4,11 +4,11 @@ import { runWithTimeout } from './runWithTimeout';
 import type { TranslationApi } from './TranslationApi';
 
 /** Gives every call the request timeout, and reports its network failures. */
-export function superviseApi(
+export function withTimeoutAndFailureReport(
   api: TranslationApi,
   onNetworkFailure: () => void,
 ): TranslationApi {
-  async function supervise<Result>(
+  async function runCall<Result>(
     signal: AbortSignal,
     call: (callSignal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
@@ -22,22 +22,20 @@ export function superviseApi(
 
   return {
     checkHealth: signal =>
-      supervise(signal, callSignal => api.checkHealth(callSignal)),
+      runCall(signal, callSignal => api.checkHealth(callSignal)),
     listLanguages: signal =>
-      supervise(signal, callSignal => api.listLanguages(callSignal)),
+      runCall(signal, callSignal => api.listLanguages(callSignal)),
     translate: (request, signal) =>
-      supervise(signal, callSignal => api.translate(request, callSignal)),
+      runCall(signal, callSignal => api.translate(request, callSignal)),
     transcribe: (wav, language, signal) =>
-      supervise(signal, callSignal =>
-        api.transcribe(wav, language, callSignal),
-      ),
+      runCall(signal, callSignal => api.transcribe(wav, language, callSignal)),
     recognizeText: (image, language, signal) =>
-      supervise(signal, callSignal =>
+      runCall(signal, callSignal =>
         api.recognizeText(image, language, callSignal),
       ),
     extractText: (file, signal) =>
-      supervise(signal, callSignal => api.extractText(file, callSignal)),
+      runCall(signal, callSignal => api.extractText(file, callSignal)),
     lookUpWord: (word, signal) =>
-      supervise(signal, callSignal => api.lookUpWord(word, callSignal)),
+      runCall(signal, callSignal => api.lookUpWord(word, callSignal)),
   };
 }

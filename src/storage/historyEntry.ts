@@ -6,7 +6,7 @@ const conversationTurnSchema = z.object({
   sessionId: z.string(),
   order: z.number(),
   side: z.enum(['A', 'B']),
-  // Stored for each turn, since the languages can change during a session.
+  // Stored for each turn, since the sides can swap languages during a session.
   sourceLang: z.string(),
   targetLang: z.string(),
   sourceText: z.string(),
@@ -15,7 +15,7 @@ const conversationTurnSchema = z.object({
 export type ConversationTurn = z.infer<typeof conversationTurnSchema>;
 export type ConversationSide = ConversationTurn['side'];
 
-const conversationSessionSchema = z.object({
+export const conversationSessionSchema = z.object({
   id: z.string(),
   langA: z.string(),
   langB: z.string(),

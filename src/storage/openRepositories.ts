@@ -6,6 +6,7 @@ import {
 } from '@tolka/contract';
 import { z } from 'zod';
 import { Collection } from './Collection';
+import { conversationSessionSchema } from './historyEntry';
 import { HistoryRepository } from './HistoryRepository';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { PersistentMap } from './PersistentMap';
@@ -26,6 +27,13 @@ const phraseBatchSchema = z.object({
 });
 export type PhraseBatch = z.infer<typeof phraseBatchSchema>;
 
+const reloadSnapshotSchema = z.object({
+  drafts: z.record(z.string(), z.string()),
+  conversation: conversationSessionSchema.nullable(),
+  shouldReopenSettings: z.boolean(),
+});
+type ReloadSnapshot = z.infer<typeof reloadSnapshotSchema>;
+
 export interface Repositories {
   settings: SettingsRepository;
   history: HistoryRepository;
@@ -35,8 +43,8 @@ export interface Repositories {
   phraseBatches: PersistentMap<PhraseBatch>;
   /** The backend's last language list, under `served`. */
   languages: PersistentMap<ServedLanguage[]>;
-  /** The text of each input field, held only across a reload of the app. */
-  reloadDrafts: PersistentMap<Record<string, string>>;
+  /** What is only in memory, under `pending`, while the app reloads. */
+  reloadSnapshots: PersistentMap<ReloadSnapshot>;
 }
 
 /** Resolves once all but the history, which can be large, has been read. */
@@ -51,15 +59,22 @@ export async function openRepositories(
     PersistentMap.open(new Collection(storage, name, schema));
 
   await ensureSchemaVersion(storage);
-  const [settings, lookups, phraseBatches, languages, reloadDrafts] =
+  const [settings, lookups, phraseBatches, languages, reloadSnapshots] =
     await Promise.all([
       SettingsRepository.open(storage, preferredLocales),
       openMap('lookup', dictionaryLookupSchema),
       openMap('phrases', phraseBatchSchema),
       openMap('languages', languagesResponseSchema),
-      openMap('reload', z.record(z.string(), z.string())),
+      openMap('reload', reloadSnapshotSchema),
     ]);
   const history = new HistoryRepository(storage);
   void history.load();
-  return { settings, history, lookups, phraseBatches, languages, reloadDrafts };
+  return {
+    settings,
+    history,
+    lookups,
+    phraseBatches,
+    languages,
+    reloadSnapshots,
+  };
 }

@@ -3,7 +3,7 @@ import { Collection } from './Collection';
 import type { KeyValueStorage } from './KeyValueStorage';
 
 /** Raise this together with a migration in `ensureSchemaVersion`. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export class NewerSchemaError extends Error {
   constructor(storedVersion: number) {

@@ -45,6 +45,6 @@ export async function pickLanguage(name: string) {
 /** Feeds the open microphone, then taps the stop button. */
 export async function speakAndStop(microphone, buffers = createSpeech(1_000)) {
   await emitEvent(() => microphone.emit(buffers));
-  await press('Tap to stop and translate');
+  await press(/Tap to stop and translate/);
   await advanceTime(1_000);
 }

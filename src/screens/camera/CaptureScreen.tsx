@@ -1,5 +1,11 @@
-import { router, useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -36,6 +42,8 @@ export function CaptureScreen(): ReactElement {
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   useEffect(() => void request(), [request]);
+  // The preview starts again each time that the screen comes back.
+  useFocusEffect(useCallback(() => () => setPreviewStatus(undefined), []));
 
   function openPhoto(getUri: () => Promise<string | null> | undefined): void {
     runTask(async () => {

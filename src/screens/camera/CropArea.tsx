@@ -20,7 +20,7 @@ import {
 
 /** Keeps the handles inside the gesture area and clear of the Back gesture. */
 const MARGIN = 32;
-const HANDLE_REACH = 32;
+const HIT_RADIUS = 32;
 const HANDLE_LENGTH = 26;
 const HANDLE_THICKNESS = 4;
 
@@ -70,7 +70,7 @@ function FramedPhoto({
     .minDistance(0)
     .onBegin(({ x, y }) => {
       const touch = { x: x - MARGIN, y: y - MARGIN };
-      const edges = findDraggedEdges(frame.get(), size, touch, HANDLE_REACH);
+      const edges = findDraggedEdges(frame.get(), size, touch, HIT_RADIUS);
       drag.set({ frame: frame.get(), edges, x, y });
     })
     .onUpdate(({ x, y }) => {

@@ -1,64 +1,33 @@
-import { useQuery } from '@tanstack/react-query';
-import { MAX_TEXT_LENGTH, type OcrResponse } from '@tolka/contract';
+import { MAX_TEXT_LENGTH } from '@tolka/contract';
 import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import { Card, CardHeader } from '@/components/Card';
 import { StackHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
-import { CameraIcon, GlobeIcon, MagnifyingGlassIcon } from '@/components/icons';
-import { NoticeCard } from '@/components/Notice';
-import { Skeleton } from '@/components/Skeleton';
+import { CameraIcon } from '@/components/icons';
 import type { Photo } from '@/device/photos';
-import { useIsOnline } from '@/hooks/useAppStatus';
-import {
-  useRetryToast,
-  useTranslationNotices,
-} from '@/hooks/useFailureFeedback';
 import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
 import { useTextTranslation } from '@/hooks/useTextTranslation';
-import { useLanguageName } from '@/i18n/useLanguageName';
 import { goBack } from '@/navigation/actions';
-import { getFailureReason } from '@/services/ApiError';
-import { useAppRuntime } from '@/services/AppRuntime';
 import { truncateText } from '@/text/truncateText';
 import { EditableTranslation } from '../shared/EditableTranslation';
 import { LanguageToolbar } from '../shared/LanguageToolbar';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { TruncationBanner } from '../shared/TruncationBanner';
 import { usePhotoSession } from './CameraLayout';
+import { RecognitionStatus } from './RecognitionStatus';
 import { TranslatedPhoto } from './TranslatedPhoto';
+import { usePhotoRecognition } from './usePhotoRecognition';
 
 function PhotoResult({ photo }: { photo: Photo }): ReactElement {
-  const { t } = useTranslation();
-  const { api, device } = useAppRuntime();
-  const getLanguageName = useLanguageName();
-  const isOnline = useIsOnline();
   const selection = useWrittenLanguages();
-  const notices = useTranslationNotices(selection);
-  const { source } = selection.pair;
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
+  const query = usePhotoRecognition(photo.uri, selection.pair.source);
   const [editedText, setEditedText] = useState<string>();
-
-  const {
-    data: recognition,
-    error,
-    refetch,
-  } = useQuery<OcrResponse>({
-    queryKey: ['ocr', photo.uri, source],
-    queryFn: async ({ signal }) =>
-      api.recognizeText(
-        await device.files.readBytes(photo.uri),
-        source,
-        signal,
-      ),
-    enabled: isOnline,
-  });
-  useRetryToast(error, refetch);
-
-  const recognizedText = recognition?.text ?? '';
+  const recognizedText = query.data?.text ?? '';
   const text = editedText ?? truncateText(recognizedText, MAX_TEXT_LENGTH);
   const textTranslation = useTextTranslation({
     text,
@@ -67,53 +36,15 @@ function PhotoResult({ photo }: { photo: Photo }): ReactElement {
     shouldSave: true,
   });
 
-  function renderStatus(): ReactElement {
-    if (recognition) {
-      return (
-        <NoticeCard
-          icon={MagnifyingGlassIcon}
-          title={t('camera.noTextTitle')}
-          message={t('camera.noTextMessage')}
-          actions={[{ label: t('camera.cropAgain'), onPress: goBack }]}
-        />
-      );
-    }
-    if (!isOnline) return <NoticeCard {...notices.offline} />;
-    if (getFailureReason(error) === 'unsupported_language') {
-      const language = getLanguageName(source);
-      return (
-        <NoticeCard
-          icon={GlobeIcon}
-          title={t('camera.unsupportedTitle', { language })}
-          message={t('errors.unsupportedMessage')}
-          actions={[
-            { label: t('languages.choose'), onPress: selection.chooseSource },
-          ]}
-        />
-      );
-    }
-    if (error)
-      return <NoticeCard {...notices.describeFailure(error, refetch)} />;
-    return (
-      <Card>
-        <CardHeader label={t('camera.reading')} />
-        <Skeleton
-          label={t('camera.reading')}
-          lineWidths={['85%', '70%', '50%']}
-        />
-      </Card>
-    );
-  }
-
   return (
     <>
-      <LanguageToolbar selection={selection} />
+      <LanguageToolbar selection={selection} canSwap={!text} />
       <ScrollContent>
         {/* The photo gives way, so that the editor stays above the keyboard. */}
         {!isKeyboardOpen && (
           <TranslatedPhoto
             photo={photo}
-            recognition={recognition}
+            recognition={query.data}
             translation={textTranslation.translation}
           />
         )}
@@ -126,7 +57,7 @@ function PhotoResult({ photo }: { photo: Photo }): ReactElement {
             onEdit={setEditedText}
           />
         ) : (
-          renderStatus()
+          <RecognitionStatus query={query} selection={selection} />
         )}
       </ScrollContent>
     </>

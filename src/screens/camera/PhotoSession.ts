@@ -3,7 +3,7 @@ import type { Files } from '@/device/files';
 import type { Photo, PhotoEdit, Photos } from '@/device/photos';
 import { type CropFrame, convertToPixels } from './cropGeometry';
 
-/** Leaves enough detail for a close crop, without a 50-megapixel bitmap. */
+/** Leaves enough detail for a close crop, and keeps each later edit quick. */
 const MAX_WORKING_SIDE_LENGTH = 4_096;
 const MAX_UPLOAD_SIDE_LENGTH = 2_000;
 

@@ -1,11 +1,18 @@
 import { screen } from 'expo-router/testing-library';
+import { ApiError } from '@/services/ApiError';
 import { createRefusal } from '@/testing/apiFailures';
 import {
   createTestServices,
   readStoredEntries,
   renderApp,
 } from '@/testing/renderApp';
-import { emitEvent, enterText, getButton, press } from '@/testing/userActions';
+import {
+  advanceTime,
+  emitEvent,
+  enterText,
+  getButton,
+  press,
+} from '@/testing/userActions';
 
 const OVERLAY_LINE = '[es] Apple tart 7.00';
 
@@ -97,6 +104,22 @@ describe('translating a photo', () => {
     expect(
       screen.getByText("Tolka can't read Tamil in photos yet"),
     ).toBeVisible();
+  });
+
+  it('cannot swap the languages of a photo that has been read', async () => {
+    await translateGalleryPhoto(undefined, { sourceLang: 'en' });
+    expect(getButton('Swap languages')).toBeDisabled();
+  });
+
+  it('stops repeating an upload that keeps failing', async () => {
+    const services = createTestServices();
+    const recognizeText = jest
+      .spyOn(services.api, 'recognizeText')
+      .mockRejectedValue(new ApiError({ type: 'network' }));
+    await translateGalleryPhoto(services);
+    for (let probeIndex = 0; probeIndex < 5; probeIndex++)
+      await advanceTime(5_000);
+    expect(recognizeText).toHaveBeenCalledTimes(2);
   });
 
   it('deletes its temporary files when it is left', async () => {

@@ -57,12 +57,12 @@ export function dragFrame(
   return { left, top, right, bottom };
 }
 
-/** The edges within `reach` points of a touch, or all four if there is none. */
+/** The edges within `hitRadius` points of a touch, or all four if there is none. */
 export function findDraggedEdges(
   frame: CropFrame,
   { width, height }: Size,
   touch: { x: number; y: number },
-  reach: number,
+  hitRadius: number,
 ): CropEdge[] {
   'worklet';
   const left = Math.abs(touch.x - frame.left * width);
@@ -70,9 +70,9 @@ export function findDraggedEdges(
   const top = Math.abs(touch.y - frame.top * height);
   const bottom = Math.abs(touch.y - frame.bottom * height);
   const edges: CropEdge[] = [];
-  if (Math.min(left, right) <= reach)
+  if (Math.min(left, right) <= hitRadius)
     edges.push(left < right ? 'left' : 'right');
-  if (Math.min(top, bottom) <= reach)
+  if (Math.min(top, bottom) <= hitRadius)
     edges.push(top < bottom ? 'top' : 'bottom');
   return edges.length > 0 ? edges : ['left', 'top', 'right', 'bottom'];
 }

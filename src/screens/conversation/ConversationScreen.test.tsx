@@ -16,6 +16,7 @@ import {
   advanceTime,
   enterText,
   getButton,
+  pickLanguage,
   press,
   speakAndStop,
 } from '@/testing/userActions';
@@ -33,7 +34,7 @@ async function openConversation(
 }
 
 async function takeTurn({ device }, language = 'English', buffers = undefined) {
-  await press(`Speak ${language}`);
+  await press(new RegExp(`Speak ${language}`));
   await speakAndStop(device.microphone, buffers);
 }
 
@@ -43,8 +44,8 @@ async function chooseFromMenu(name) {
 }
 
 function expectBothMicrophonesEnabled() {
-  expect(getButton('Speak English')).toBeEnabled();
-  expect(getButton('Speak French')).toBeEnabled();
+  expect(getButton(/Speak English/)).toBeEnabled();
+  expect(getButton(/Speak French/)).toBeEnabled();
 }
 
 describe('a turn', () => {
@@ -58,7 +59,7 @@ describe('a turn', () => {
       text: FRENCH_RESULT,
       voice: { language: 'fr-FR' },
     });
-    expect(getButton('Speak French')).toHaveTextContent(
+    expect(getButton(/Speak French/)).toHaveTextContent(
       french.conversation.yourTurn,
       { exact: false },
     );
@@ -72,8 +73,8 @@ describe('a turn', () => {
 
   it('disables the other microphone while it records', async () => {
     await openConversation();
-    await press('Speak English');
-    expect(getButton('Speak French')).toBeDisabled();
+    await press(/Speak English/);
+    expect(getButton(/Speak French/)).toBeDisabled();
   });
 
   it('disables the other microphone while it is spoken', async () => {
@@ -82,16 +83,16 @@ describe('a turn', () => {
       createPendingPromise,
     );
     await takeTurn(services);
-    expect(getButton('Speak French')).toBeDisabled();
+    expect(getButton(/Speak French/)).toBeDisabled();
   });
 
   it('is typed by a side whose language has no recognition', async () => {
     const services = createTestServices();
     changeServedLanguage(services.api, 'fr', { sttAvailable: false });
     await openConversation(services);
-    expect(screen.queryByRole('button', { name: 'Speak French' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Speak French/ })).toBeNull();
 
-    await press('Type in French');
+    await press(/Type in French/);
     await enterText('Type in French', 'Oui');
     await press('Send');
     expect(screen.getByText('[en] Oui')).toBeVisible();
@@ -101,7 +102,7 @@ describe('a turn', () => {
     const services = createTestServices();
     services.device.microphone.permission.isGranted = false;
     await openConversation(services);
-    await press('Speak English');
+    await press(/Speak English/);
     await press('Type instead');
     expect(screen.getByLabelText('Type in English')).toBeVisible();
   });
@@ -116,6 +117,18 @@ describe('a turn', () => {
 });
 
 describe('a turn that goes wrong', () => {
+  it('is sent again in the language that replaces an unsupported one', async () => {
+    const services = await openConversation();
+    jest
+      .spyOn(services.api, 'translate')
+      .mockRejectedValueOnce(createRefusal('unsupported_language', 'fr'));
+    await takeTurn(services);
+    await press('Choose a language');
+    await pickLanguage('German');
+    await press('Try again');
+    expect(screen.getByText(`[de] ${FAKE_TRANSCRIPT}`)).toBeVisible();
+  });
+
   it('speaks nothing after silence', async () => {
     const services = await openConversation();
     await takeTurn(services, 'English', createSilence(3_000));
@@ -162,7 +175,7 @@ describe('a turn that goes wrong', () => {
 describe('leaving', () => {
   it('releases the microphone during a recording', async () => {
     const { device } = await openConversation();
-    await press('Speak English');
+    await press(/Speak English/);
     await press('Back');
     await advanceTime(1_000);
     expect(device.microphone.isOpen()).toBe(false);
@@ -237,6 +250,26 @@ describe('the session', () => {
     await press(/1 turn/);
     expect(screen.getByText(FRENCH_RESULT)).toBeVisible();
     expect(getButton('Play again')).toBeVisible();
+  });
+
+  it('ends with the screen once it is saved', async () => {
+    await takeTurn(await openConversation());
+    await chooseFromMenu('Save to history');
+    await press('Back');
+    await press('Conversation');
+    expect(screen.getByText('Take turns speaking')).toBeVisible();
+  });
+
+  it('is saved and replaced by a turn in other languages', async () => {
+    const services = await openConversation();
+    await takeTurn(services);
+    await press('Translate to: French');
+    await pickLanguage('German');
+    await takeTurn(services);
+    expect(readStoredEntries(services)).toMatchObject([
+      { resultText: FRENCH_RESULT },
+    ]);
+    expect(screen.queryByText(FRENCH_RESULT)).toBeNull();
   });
 
   it('is cleared, and restored by Undo', async () => {

@@ -27,7 +27,7 @@ import { useTurnInput } from './useTurnInput';
 
 export function ConversationScreen(): ReactElement {
   const { t } = useTranslation();
-  const { device, speechPlayer } = useAppRuntime();
+  const { device } = useAppRuntime();
   const selection = useSpokenLanguages('conversation');
   const conversation = useConversation();
   const access = useMicrophoneAccess();
@@ -40,7 +40,6 @@ export function ConversationScreen(): ReactElement {
   );
 
   useEffect(() => device.display.keepAwake('conversation'), [device]);
-  useEffect(() => () => speechPlayer.stop(), [speechPlayer]);
   const lastResult = conversation.turns.at(-1)?.resultText ?? null;
   useAnnouncement(autoSpeak ? null : lastResult);
 

@@ -4,9 +4,8 @@ import { NoticeCard } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { TurnBubble } from '@/components/TurnBubble';
 import { UserText } from '@/components/UserText';
-import { useIsOnline } from '@/hooks/useAppStatus';
-import { useTranslationNotices } from '@/hooks/useFailureFeedback';
 import type { LanguageSelection } from '@/hooks/useLanguageSelection';
+import { useTranslationNotices } from '@/hooks/useTranslationNotices';
 import { LiveLevels, LiveTranscript } from '../shared/LiveTranscript';
 import type { Conversation } from './useConversation';
 
@@ -21,17 +20,21 @@ export function CurrentTurn({
   selection,
 }: CurrentTurnProps): ReactElement | null {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const notices = useTranslationNotices(selection);
   if (!('turn' in state)) return null;
   const { side, sourceLang, sourceText } = state.turn;
 
   if (state.phase === 'failed') {
-    const notice = notices.describeFailure(state.error, runner.retryTurn);
-    const actions = (notice.actions ?? []).map(action => ({
-      ...action,
-      isDisabled: !isOnline,
-    }));
+    const targetLang =
+      side === 'A' ? selection.pair.target : selection.pair.source;
+    // Once the user has chosen another language, the text is sent in that one.
+    const notice =
+      sourceText && targetLang !== state.turn.targetLang
+        ? notices.describeFailure(null, () =>
+            runner.startTurn({ ...state.turn, targetLang }),
+          )
+        : notices.describeFailure(state.error, runner.retryTurn);
+    const { actions = [] } = notice;
     const discard = {
       label: t('conversation.discard'),
       onPress: runner.cancelTurn,

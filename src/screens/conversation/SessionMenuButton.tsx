@@ -4,9 +4,8 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/IconButton';
 import { DotsThreeVerticalIcon } from '@/components/icons';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useHistoryActions } from '@/hooks/useHistory';
 import { useAppRuntime } from '@/services/AppRuntime';
-import { appendTurn, convertToTranslation } from './conversationSession';
+import { useSessionActions } from './useSessionActions';
 
 /** Offers Save and Clear, once there is a turn. */
 export function SessionMenuButton({
@@ -15,50 +14,30 @@ export function SessionMenuButton({
   isDisabled: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { ui } = useAppRuntime();
-  const { showDialog, showToast } = useFeedback();
-  const { record, requireHistory } = useHistoryActions();
-  const session = useStore(ui, state => state.conversation);
+  const { showDialog } = useFeedback();
+  const { saveSession, clearSession } = useSessionActions();
+  const session = useStore(useAppRuntime().ui, state => state.conversation);
   if (!session) return null;
 
-  const saveSession = async (): Promise<void> => {
-    if (await record(convertToTranslation(session))) {
-      showToast(t('toasts.saved'));
-    }
-  };
-
-  const clearSession = (): void => {
-    ui.setState({ conversation: null });
-    showToast(t('conversation.cleared'), {
-      label: t('actions.undo'),
-      onPress: () => {
-        const newTurns = ui.getState().conversation?.turns ?? [];
-        ui.setState({ conversation: newTurns.reduce(appendTurn, session) });
-      },
+  const showMenu = (): void =>
+    showDialog({
+      title: t('modes.conversation'),
+      actions: [
+        { label: t('conversation.save'), onPress: () => saveSession(session) },
+        {
+          label: t('conversation.clear'),
+          variant: 'secondary',
+          onPress: () => clearSession(session),
+        },
+      ],
     });
-  };
 
   return (
     <IconButton
       label={t('actions.moreOptions')}
       icon={DotsThreeVerticalIcon}
       isDisabled={isDisabled}
-      onPress={() =>
-        showDialog({
-          title: t('modes.conversation'),
-          actions: [
-            {
-              label: t('conversation.save'),
-              onPress: () => requireHistory(saveSession),
-            },
-            {
-              label: t('conversation.clear'),
-              variant: 'secondary',
-              onPress: clearSession,
-            },
-          ],
-        })
-      }
+      onPress={showMenu}
     />
   );
 }

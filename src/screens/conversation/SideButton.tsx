@@ -55,6 +55,9 @@ export function SideButton(control: SideControl): ReactElement {
   const label = useSideLabel(control);
   const languageName = useLanguageName()(language);
   const isRecording = mode === 'recording';
+  const actionName = isRecording
+    ? t('voice.stop')
+    : t(`conversation.${mode}In`, { language: languageName });
   const InputIcon = mode === 'type' ? KeyboardIcon : MicrophoneIcon;
 
   return (
@@ -65,11 +68,8 @@ export function SideButton(control: SideControl): ReactElement {
       ]}
     >
       <Touchable
-        aria-label={
-          isRecording
-            ? t('voice.stop')
-            : t(`conversation.${mode}In`, { language: languageName })
-        }
+        // Voice control addresses a button by the words that it shows.
+        aria-label={`${label}, ${actionName}`}
         accessibilityHint={isActive ? t('conversation.yourTurn') : undefined}
         isDisabled={isDisabled}
         style={[

@@ -21,7 +21,17 @@ export function getTurnText(
     : { text: turn.resultText, language: turn.targetLang };
 }
 
-/** The first turn starts a session, and gives it its languages. */
+/** Whether `turn` is between the session's two languages, in either direction. */
+export function belongsToSession(
+  { langA, langB }: ConversationSession,
+  turn: CompletedTurn,
+): boolean {
+  return [turn.sourceLang, turn.targetLang].every(
+    code => code === langA || code === langB,
+  );
+}
+
+/** The first turn starts a session. A saved session has unsaved changes again. */
 export function appendTurn(
   currentSession: ConversationSession | null,
   turn: CompletedTurn,
@@ -36,22 +46,26 @@ export function appendTurn(
   };
   const { id: sessionId, turns } = session;
   const newTurn = { ...turn, id: createUuid(), sessionId, order: turns.length };
-  return { ...session, turns: [...turns, newTurn] };
+  return { ...session, savedAsTranslationId: null, turns: [...turns, newTurn] };
 }
 
 /** One history entry, whose two texts are the whole session in each language. */
 export function convertToTranslation(
   session: ConversationSession,
 ): Translation {
-  const joinTurns = (side: ConversationSide): string =>
-    session.turns.map(turn => getTurnText(turn, side).text).join('\n');
+  const joinTurns = (language: string): string =>
+    session.turns
+      .map(turn =>
+        turn.sourceLang === language ? turn.sourceText : turn.resultText,
+      )
+      .join('\n');
   return {
     mode: 'voice',
     sourceLang: session.langA,
     detectedLang: null,
     targetLang: session.langB,
-    sourceText: joinTurns('A'),
-    resultText: joinTurns('B'),
+    sourceText: joinTurns(session.langA),
+    resultText: joinTurns(session.langB),
     engine: null,
     fileName: null,
     conversation: session,

@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useRetryToast } from '@/hooks/useFailureFeedback';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useSpeak } from '@/hooks/usePlayback';
+import { useAutoSpeak } from '@/hooks/usePlayback';
+import { useRetryToast } from '@/hooks/useRetryToast';
 import { useAppRuntime } from '@/services/AppRuntime';
 import type { ConversationTurn } from '@/storage/historyEntry';
-import { appendTurn } from './conversationSession';
 import {
   createTurnRunner,
   type TurnRunner,
   type TurnState,
 } from './createTurnRunner';
+import { useSessionActions } from './useSessionActions';
 
 export interface Conversation {
   runner: TurnRunner;
@@ -19,25 +19,20 @@ export interface Conversation {
   turns: readonly ConversationTurn[];
 }
 
-/** The session outlives the screen, so going back by mistake loses no turn. */
 export function useConversation(): Conversation {
   const { t } = useTranslation();
-  const { api, dictation, settings, ui } = useAppRuntime();
+  const { api, dictation, speechPlayer, ui } = useAppRuntime();
   const { showToast } = useFeedback();
-  const speak = useSpeak();
+  const speak = useAutoSpeak();
+  const { addTurn, closeSavedSession } = useSessionActions();
   const session = useStore(ui, uiState => uiState.conversation);
 
   const [runner] = useState(() =>
     createTurnRunner({
       api,
       dictation,
-      async speak(utterance) {
-        if (settings.store.getState().autoSpeak) await speak(utterance);
-      },
-      onTurn: turn =>
-        ui.setState(({ conversation }) => ({
-          conversation: appendTurn(conversation, turn),
-        })),
+      speak,
+      onTurn: addTurn,
       onNothingRecorded: reason => showToast(t(`voice.${reason}`)),
     }),
   );
@@ -46,7 +41,13 @@ export function useConversation(): Conversation {
     state.phase === 'failed' ? state.error : null,
     runner.retryTurn,
   );
-  useEffect(() => runner.cancelTurn, [runner]);
+
+  const leaveScreen = useEffectEvent(() => {
+    runner.cancelTurn();
+    speechPlayer.stop();
+    closeSavedSession();
+  });
+  useEffect(() => () => leaveScreen(), []);
 
   return { runner, state, turns: session?.turns ?? [] };
 }

@@ -59,6 +59,13 @@ describe('the dictionary', () => {
     expect(screen.queryByText('Recent lookups')).toBeNull();
   });
 
+  it('keeps Detect when it sends a word to the Text screen', async () => {
+    await renderApp({ url: '/dictionary' });
+    await lookUpWord('serendipity');
+    await press('Translate this word');
+    expect(getButton('Translate from: Detect')).toBeVisible();
+  });
+
   it('sends the word to the Text screen', async () => {
     await renderApp({ url: '/dictionary' });
     await lookUpWord('serendipity');

@@ -12,7 +12,7 @@ import { useShowWord } from '@/hooks/useDraft';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useAppRuntime } from '@/services/AppRuntime';
 import { spacing } from '@/theme';
-import { ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
 import { useRecentLookups } from './useWordLookup';
 import { WordLinks } from './WordLinks';
 

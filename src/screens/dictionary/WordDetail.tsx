@@ -7,16 +7,14 @@ import { NoticeView } from '@/components/Notice';
 import { ResultCardSkeleton } from '@/components/ResultCard';
 import { Skeleton } from '@/components/Skeleton';
 import { useIsOnline } from '@/hooks/useAppStatus';
-import { useSetDraft } from '@/hooks/useDraft';
-import {
-  useRetryToast,
-  useTranslationNotices,
-} from '@/hooks/useFailureFeedback';
+import { useSubmitHomeText } from '@/hooks/useDraft';
 import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
+import { useRetryToast } from '@/hooks/useRetryToast';
+import { useTranslationNotices } from '@/hooks/useTranslationNotices';
 import { openTab } from '@/navigation/actions';
 import { getFailureReason } from '@/services/ApiError';
 import { changeSource } from '@/text/languagePair';
-import { ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
 import { HeadwordCard } from './HeadwordCard';
 import { MeaningCard } from './MeaningCard';
 import { useWordLookup } from './useWordLookup';
@@ -26,14 +24,15 @@ export function WordDetail({ word }: { word: string }): ReactElement {
   const isOnline = useIsOnline();
   const selection = useWrittenLanguages();
   const notices = useTranslationNotices(selection);
-  const setHomeText = useSetDraft('home');
+  const submitHomeText = useSubmitHomeText();
   const { data: entry, error, refetch } = useWordLookup(word);
   const retry = (): void => void refetch();
   useRetryToast(error, retry);
 
   function translateText(text: string, source: string): void {
-    selection.setPair(changeSource(selection.pair, source));
-    setHomeText(text);
+    const { pair, setPair } = selection;
+    if (pair.source !== AUTO_DETECT) setPair(changeSource(pair, source));
+    submitHomeText(text);
     openTab('/');
   }
 

@@ -16,7 +16,8 @@ import { useAppRuntime } from '@/services/AppRuntime';
 import type { Translation } from '@/storage/historyEntry';
 import { DocumentReader } from '../shared/DocumentReader';
 import { LanguageToolbar } from '../shared/LanguageToolbar';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { createDocumentRunner } from './createDocumentRunner';
 import { JobCard } from './JobCard';
 import { DOCUMENT_LIMITS, JobFailure } from './JobFailure';
@@ -34,11 +35,11 @@ function JobResult({
   translation: Translation;
 }): ReactElement {
   const { t } = useTranslation();
-  const saved = useSavedTranslation(translation);
-  const saveTranslation = useEffectEvent(saved.saveOnce);
+  const historyLink = useSavedTranslation(translation);
+  const saveTranslation = useEffectEvent(historyLink.saveOnce);
   useEffect(() => saveTranslation(), [translation]);
   useAnnouncement(t('actions.done'));
-  return <DocumentReader translation={translation} saved={saved} />;
+  return <DocumentReader translation={translation} historyLink={historyLink} />;
 }
 
 export function DocumentScreen(): ReactElement {
@@ -92,7 +93,11 @@ export function DocumentScreen(): ReactElement {
           <IconButton {...chooseAction} icon={FilePlusIcon} />
         )}
       </StackHeader>
-      <LanguageToolbar selection={selection} isDisabled={isRunning} />
+      <LanguageToolbar
+        selection={selection}
+        isDisabled={isRunning}
+        canSwap={!job?.translation}
+      />
       {!job && (
         <NoticeView
           icon={FileTextIcon}

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileXIcon, LockIcon } from '@/components/icons';
 import { NoticeCard } from '@/components/Notice';
-import {
-  useRetryToast,
-  useTranslationNotices,
-} from '@/hooks/useFailureFeedback';
 import type { LanguageSelection } from '@/hooks/useLanguageSelection';
+import { useRetryToast } from '@/hooks/useRetryToast';
+import { useTranslationNotices } from '@/hooks/useTranslationNotices';
 import type { DocumentJob } from './createDocumentRunner';
 
 export const DOCUMENT_LIMITS = {

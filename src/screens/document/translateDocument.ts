@@ -6,11 +6,11 @@ import {
   type TranslateRequest,
   type TranslateResponse,
 } from '@tolka/contract';
-import { getWordSeparator } from '@/audio/joinTranscripts';
 import { isTransientFailure } from '@/services/ApiError';
 import type { TranslationApi } from '@/services/TranslationApi';
 import type { LanguagePair } from '@/text/languagePair';
 import { splitIntoChunks } from '@/text/splitIntoChunks';
+import { getWordSeparator } from '@/text/wordSeparator';
 
 /** The wait before each retry of a failed chunk. */
 const RETRY_DELAYS_MS = [1_000, 3_000];

@@ -15,16 +15,19 @@ function formatTranscript(turns: readonly ConversationTurn[]): string {
 
 interface ConversationActionsProps {
   entry: HistoryEntry;
-  saved: HistoryLink;
+  historyLink: HistoryLink;
 }
 
 /** Copy and Share take both languages; Speak reads the conversation in one. */
 export function ConversationActions({
   entry,
-  saved,
+  historyLink,
 }: ConversationActionsProps): ReactElement {
   const transcript = formatTranscript(entry.conversation?.turns ?? []);
-  const actions = useResultActions({ ...entry, resultText: transcript }, saved);
+  const actions = useResultActions(
+    { ...entry, resultText: transcript },
+    historyLink,
+  );
   const playback = usePlayback({
     text: entry.resultText,
     language: entry.targetLang,

@@ -14,8 +14,9 @@ import type { HistoryEntry } from '@/storage/historyEntry';
 import { useTheme } from '@/theme';
 import { DocumentReader } from '../shared/DocumentReader';
 import { getDisplayMode } from '../shared/HistoryRow';
+import { ScrollContent } from '../shared/layout';
 import { ListSkeleton } from '../shared/ListSkeleton';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { Screen } from '../shared/Screen';
 import { SourceCard } from '../shared/SourceCard';
 import { TranslatedTurn } from '../shared/TranslatedTurn';
 import { TranslationCard } from '../shared/TranslationOutcomeView';
@@ -26,7 +27,7 @@ function EntryDetail({ entry }: { entry: HistoryEntry }): ReactElement {
   const { language } = useTheme();
   const { setStarred, deleteEntry } = useHistoryActions();
   const { conversation } = entry;
-  const saved = {
+  const historyLink = {
     isStarred: entry.starred,
     saveOnce() {},
     toggleStar: () => setStarred(entry, !entry.starred),
@@ -42,7 +43,9 @@ function EntryDetail({ entry }: { entry: HistoryEntry }): ReactElement {
   return (
     <Screen
       footer={
-        conversation && <ConversationActions entry={entry} saved={saved} />
+        conversation && (
+          <ConversationActions entry={entry} historyLink={historyLink} />
+        )
       }
     >
       <StackHeader title={t(`modes.${getDisplayMode(entry)}`)} onLeave={goBack}>
@@ -53,7 +56,7 @@ function EntryDetail({ entry }: { entry: HistoryEntry }): ReactElement {
         />
       </StackHeader>
       {entry.mode === 'document' ? (
-        <DocumentReader translation={entry} saved={saved} />
+        <DocumentReader translation={entry} historyLink={historyLink} />
       ) : (
         <ScrollContent>
           {conversation ? (
@@ -67,7 +70,7 @@ function EntryDetail({ entry }: { entry: HistoryEntry }): ReactElement {
                 sourceLang={entry.sourceLang}
                 detectedLang={entry.detectedLang}
               />
-              <TranslationCard translation={entry} saved={saved} />
+              <TranslationCard translation={entry} historyLink={historyLink} />
             </>
           )}
           <AppText variant="caption" color="textSecondary" isCentered>

@@ -2,7 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { ListCell } from '@/components/ListCell';
 import type { HistoryEntry } from '@/storage/historyEntry';
-import { LIST_CONTENT_STYLE } from '../shared/Screen';
+import { LIST_CONTENT_STYLE } from '../shared/layout';
 import { DayHeading } from './DayHeading';
 import { groupByDay, type HistoryListItem } from './groupByDay';
 import { SwipeableHistoryRow } from './SwipeableHistoryRow';

@@ -14,9 +14,10 @@ import { useHistoryActions } from '@/hooks/useHistory';
 import { useAppRuntime } from '@/services/AppRuntime';
 import { indexHistory, searchHistory } from '@/storage/searchHistory';
 import { spacing } from '@/theme';
+import { Toolbar } from '../shared/layout';
 import { ListSkeleton } from '../shared/ListSkeleton';
 import { NoSearchResults } from '../shared/NoSearchResults';
-import { Screen, Toolbar } from '../shared/Screen';
+import { Screen } from '../shared/Screen';
 import { EmptyHistory } from './EmptyHistory';
 import { HistoryList } from './HistoryList';
 

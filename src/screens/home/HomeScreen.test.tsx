@@ -110,6 +110,7 @@ describe('saving', () => {
       'leaving the field',
       () => emitEvent(() => fireEvent(screen.getByLabelText(INPUT), 'blur')),
     ],
+    ['typing over the text', () => enterText(INPUT, 'x')],
     ['leaving the tab', () => press('History', 'tab')],
     [
       'leaving the app',
@@ -120,6 +121,23 @@ describe('saving', () => {
     await typeAndPause('umbrella');
     await finishTyping(services);
     expect(readSourceTexts(services)).toEqual(['umbrella']);
+  });
+
+  it('saves a translation that arrives after the tab was left', async () => {
+    const services = await renderApp();
+    await enterText(INPUT, 'umbrella');
+    await press('History', 'tab');
+    expect(readSourceTexts(services)).toEqual(['umbrella']);
+  });
+
+  it('saves a text again that is pasted again after a minute', async () => {
+    const services = await renderApp();
+    services.device.system.clipboard = 'umbrella';
+    await press('Paste');
+    await press('Clear text');
+    await advanceTime(70_000);
+    await press('Paste');
+    expect(readSourceTexts(services)).toEqual(['umbrella', 'umbrella']);
   });
 
   it('adds no second entry for a card action minutes later', async () => {

@@ -6,7 +6,8 @@ import { TabHeader } from '@/components/Header';
 import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
 import { spacing } from '@/theme';
 import { LanguageToolbar } from '../shared/LanguageToolbar';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { SettingsButton } from '../shared/SettingsButton';
 import { TranslationOutcomeView } from '../shared/TranslationOutcomeView';
 import { DefinitionLink } from './DefinitionLink';
@@ -25,7 +26,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const selection = useWrittenLanguages();
   const home = useHomeTranslation(selection.pair);
-  const { translation, detectedLang, saved } = home.textTranslation;
+  const { translation, detectedLang, historyLink } = home.textTranslation;
   const { height, fontScale } = useWindowDimensions();
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
@@ -45,7 +46,7 @@ export function HomeScreen(): ReactElement {
 
   function moveResultToInput(): void {
     if (translation?.sourceText !== home.text.trim()) return;
-    saved.saveOnce();
+    historyLink.saveOnce();
     home.submitText(translation.resultText);
   }
 

@@ -34,6 +34,13 @@ function usePausedText(text: string): string {
   return text === '' ? text : pausedText;
 }
 
+/** Typing over a full selection, or deleting it, changes both ends at once. */
+function isReplacement(text: string, newText: string): boolean {
+  return (
+    text.length > 1 && newText[0] !== text[0] && newText.at(-1) !== text.at(-1)
+  );
+}
+
 /** Translates while the user types, and saves only text that they finished. */
 export function useHomeTranslation(pair: LanguagePair): HomeTranslation {
   const [text, setText] = useDraft('home');
@@ -41,7 +48,7 @@ export function useHomeTranslation(pair: LanguagePair): HomeTranslation {
   const limitLength = useLengthLimit();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
-  const [submittedText, setSubmittedText] = useState<string | null>(null);
+  const [submittedText, setSubmittedText] = useDraft('homeSubmitted');
   const [blurredText, setBlurredText] = useState<string | null>(null);
 
   const isSubmitted = submittedText === text;
@@ -53,31 +60,29 @@ export function useHomeTranslation(pair: LanguagePair): HomeTranslation {
     mode: 'text',
     shouldSave: isFinished,
   });
-  const { outcome, translation, saved, retry } = textTranslation;
+  const { outcome, translation, historyLink, retry } = textTranslation;
   const isTranslated = translation?.sourceText === text.trim();
 
-  function replaceText(newText: string): void {
-    setText(newText);
-    setSubmittedText(null);
+  function changeText(newText: string): void {
+    setText(limitLength(newText));
+    setSubmittedText('');
     setBlurredText(null);
-  }
-
-  function clearText(): void {
-    if (isTranslated) saved.saveOnce();
-    replaceText('');
   }
 
   return {
     text,
     textTranslation,
     isSubmitted,
-    clearText,
     leaveField: () => setBlurredText(text),
 
     editText(newText) {
-      // Deleting a selection clears the field; deleting a last letter does not.
-      if (newText === '' && text.length > 1) clearText();
-      else replaceText(limitLength(newText));
+      if (isTranslated && isReplacement(text, newText)) historyLink.saveOnce();
+      changeText(newText);
+    },
+
+    clearText() {
+      if (isTranslated) historyLink.saveOnce();
+      changeText('');
     },
 
     submitText(newText) {
@@ -85,7 +90,7 @@ export function useHomeTranslation(pair: LanguagePair): HomeTranslation {
       setText(limitedText);
       setSubmittedText(limitedText);
       if (limitedText !== text) return;
-      if (isTranslated) saved.saveAgain();
+      if (isTranslated) historyLink.saveAgain();
       else if (outcome.status === 'failed') retry();
     },
   };

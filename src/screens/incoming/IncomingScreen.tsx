@@ -16,7 +16,8 @@ import { changeTarget } from '@/text/languagePair';
 import { truncateText } from '@/text/truncateText';
 import { EditableTranslation } from '../shared/EditableTranslation';
 import { LanguageToolbar } from '../shared/LanguageToolbar';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { TruncationBanner } from '../shared/TruncationBanner';
 
 function IncomingTranslation({

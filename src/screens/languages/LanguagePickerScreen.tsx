@@ -18,7 +18,7 @@ import { useAppRuntime } from '@/services/AppRuntime';
 import type { LanguageRequest } from '@/services/uiState';
 import { MAX_RECENT_LANGUAGES } from '@/storage/SettingsRepository';
 import { spacing } from '@/theme';
-import { LIST_CONTENT_STYLE, Toolbar } from '../shared/Screen';
+import { LIST_CONTENT_STYLE, Toolbar } from '../shared/layout';
 import { LanguageOptionRow } from './LanguageOptionRow';
 import { useLanguageRows } from './useLanguageRows';
 

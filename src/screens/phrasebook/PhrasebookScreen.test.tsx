@@ -75,6 +75,15 @@ describe('the phrasebook', () => {
     expect(getButton('Star')).toBeVisible();
   });
 
+  it('offers the last other language when the target is English', async () => {
+    await renderApp({
+      url: '/phrasebook',
+      settings: { targetLang: 'en', recentLangs: ['en', 'de'] },
+    });
+    await press('German');
+    expect(screen.getByText('[de] Hello.')).toBeVisible();
+  });
+
   it('asks for another language when the target is English', async () => {
     await renderApp({ url: '/phrasebook', settings: { targetLang: 'en' } });
     expect(screen.getByText('Which language do you need?')).toBeVisible();

@@ -3,17 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TabHeader } from '@/components/Header';
-import { ChatsCircleIcon } from '@/components/icons';
 import { LanguageButton } from '@/components/LanguageBar';
-import { NoticeView } from '@/components/Notice';
 import { SearchField } from '@/components/SearchField';
 import { useDraft } from '@/hooks/useDraft';
 import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { PHRASE_LANGUAGE } from '@/services/downloadPhrases';
 import { spacing } from '@/theme';
-import { Screen, Toolbar } from '../shared/Screen';
+import { Toolbar } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { CategoryChips } from './CategoryChips';
+import { LanguagePrompt } from './LanguagePrompt';
 import { PhraseList } from './PhraseList';
 
 export function PhrasebookScreen(): ReactElement {
@@ -35,12 +35,7 @@ export function PhrasebookScreen(): ReactElement {
         />
       </TabHeader>
       {pair.target === PHRASE_LANGUAGE ? (
-        <NoticeView
-          icon={ChatsCircleIcon}
-          title={t('phrasebook.englishTitle')}
-          message={t('phrasebook.englishMessage')}
-          actions={[{ label: t('languages.choose'), onPress: chooseTarget }]}
-        />
+        <LanguagePrompt {...selection} />
       ) : (
         <>
           <Toolbar>

@@ -6,7 +6,8 @@ import { StackHeader } from '@/components/Header';
 import { goBack } from '@/navigation/actions';
 import { useAppRuntime } from '@/services/AppRuntime';
 import { radii, spacing } from '@/theme';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { LICENCES } from './licences';
 import { SettingsSection } from './SettingsSection';
 

@@ -20,9 +20,20 @@ describe('export and import', () => {
     ];
     const { device } = await renderApp({ url: '/backup', entries });
     await press('Export starred as CSV');
+    await press('Save to a folder');
     const [{ text }] = device.files.savedFiles;
     expect(text).toContain('Tea');
     expect(text).not.toContain('Good morning');
+  });
+
+  it('hands a backup to another app', async () => {
+    const entries = [createEntry()];
+    const { device } = await renderApp({ url: '/backup', entries });
+    await press('Save a backup');
+    await press('Share');
+    expect(JSON.parse(device.files.sharedFiles[0].text).entries).toEqual(
+      entries,
+    );
   });
 
   it('says so when there is nothing to export', async () => {

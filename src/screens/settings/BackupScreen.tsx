@@ -12,7 +12,8 @@ import {
 import { MenuRow } from '@/components/MenuRow';
 import { goBack } from '@/navigation/actions';
 import { spacing } from '@/theme';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { SettingsSection } from './SettingsSection';
 import { useBackupActions } from './useBackupActions';
 

@@ -25,7 +25,8 @@ import { useAppRuntime } from '@/services/AppRuntime';
 import { reloadForDirection } from '@/services/layoutDirection';
 import { APPEARANCES } from '@/storage/SettingsRepository';
 import { changeTarget } from '@/text/languagePair';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { SettingsSection } from './SettingsSection';
 import { SpeechRateRow } from './SpeechRateRow';
 
@@ -44,7 +45,7 @@ function LanguageSettings(): ReactElement {
     if (!isInterfaceLanguage(code)) return;
     runtime.settings
       .update({ uiLang: code })
-      .then(() => reloadForDirection(runtime, 'settings'))
+      .then(() => reloadForDirection(runtime, { shouldReopenSettings: true }))
       .catch(reportSaveFailure);
   }
 

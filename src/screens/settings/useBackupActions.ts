@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useFileActions } from '@/hooks/useFileActions';
 import { useHistoryEntries } from '@/hooks/useHistory';
-import { useSaveFile } from '@/hooks/useSaveFile';
 import { useAppRuntime } from '@/services/AppRuntime';
 import type { HistoryEntry } from '@/storage/historyEntry';
 import {
@@ -29,7 +29,7 @@ export function useBackupActions(): BackupActions {
   const { history, device } = useAppRuntime();
   const { showToast, showDialog, reportSaveFailure } = useFeedback();
   const entries = useHistoryEntries();
-  const saveFile = useSaveFile();
+  const { saveFile, shareFile } = useFileActions();
 
   function exportEntries(
     selectedEntries: readonly HistoryEntry[],
@@ -42,7 +42,19 @@ export function useBackupActions(): BackupActions {
     const { mime, format } = EXPORT_FORMATS[extension];
     const date = new Date().toISOString().slice(0, 10);
     const name = `tolka-${baseName}-${date}.${extension}`;
-    void saveFile({ name, mime, text: format(selectedEntries) });
+    const file = { name, mime, text: format(selectedEntries) };
+    showDialog({
+      title: t('backup.fileReady'),
+      message: name,
+      actions: [
+        { label: t('actions.saveToFolder'), onPress: () => saveFile(file) },
+        {
+          label: t('actions.share'),
+          variant: 'secondary',
+          onPress: () => shareFile(file),
+        },
+      ],
+    });
   }
 
   async function pickBackup(): Promise<BackupParseResult | null> {

@@ -12,14 +12,12 @@ import {
   ResultHeader,
 } from '@/components/ResultCard';
 import { UserText } from '@/components/UserText';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useFileActions } from '@/hooks/useFileActions';
 import { useResultActions } from '@/hooks/useResultActions';
 import type { HistoryLink } from '@/hooks/useSavedTranslation';
-import { useSaveFile } from '@/hooks/useSaveFile';
-import { useAppRuntime } from '@/services/AppRuntime';
 import { getSourceLanguage, type Translation } from '@/storage/historyEntry';
 import { defineStyles, radii, spacing, ThemeScope } from '@/theme';
-import { LIST_CONTENT_STYLE } from './Screen';
+import { LIST_CONTENT_STYLE } from './layout';
 
 interface Paragraph {
   sourceText: string;
@@ -40,20 +38,18 @@ function pairParagraphs({ sourceText, resultText }: Translation): Paragraph[] {
 
 interface DocumentReaderProps {
   translation: Translation;
-  saved: HistoryLink;
+  historyLink: HistoryLink;
 }
 
 /** A translated document, with its actions above its paragraphs. */
 export function DocumentReader({
   translation,
-  saved,
+  historyLink,
 }: DocumentReaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { files } = useAppRuntime().device;
-  const { showToast } = useFeedback();
-  const saveFile = useSaveFile();
-  const actions = useResultActions(translation, saved);
+  const { saveFile, shareFile } = useFileActions();
+  const actions = useResultActions(translation, historyLink);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const paragraphs = useMemo(() => pairParagraphs(translation), [translation]);
 
@@ -64,8 +60,6 @@ export function DocumentReader({
     mime: 'text/plain',
     text: resultText,
   };
-  const share = (): void =>
-    void files.share(textFile).catch(() => showToast(t('toasts.shareFailed')));
 
   const header = (
     <View style={styles.header}>
@@ -88,7 +82,9 @@ export function DocumentReader({
           <AppText variant="title" style={styles.fileName}>
             {fileName}
           </AppText>
-          <ResultActionRow actions={{ ...actions, share }} />
+          <ResultActionRow
+            actions={{ ...actions, share: () => shareFile(textFile) }}
+          />
         </View>
       </ThemeScope>
     </View>

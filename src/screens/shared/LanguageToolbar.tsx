@@ -8,13 +8,15 @@ import type { LanguageSelection } from '@/hooks/useLanguageSelection';
 import { useServedLanguages } from '@/hooks/useServedLanguages';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { swapLanguages } from '@/text/languagePair';
+import { Toolbar } from './layout';
 import { OfflineBanner } from './OfflineBanner';
-import { Toolbar } from './Screen';
 
 interface LanguageToolbarProps {
   selection: LanguageSelection;
   detectedLang?: string | null;
   isDisabled?: boolean;
+  /** False while the source text could not follow a swap, as a photo's cannot. */
+  canSwap?: boolean;
   onSwap?(): void;
 }
 
@@ -23,12 +25,13 @@ export function LanguageToolbar({
   selection: { pair, setPair, chooseSource, chooseTarget },
   detectedLang = null,
   isDisabled,
+  canSwap = true,
   onSwap,
 }: LanguageToolbarProps): ReactElement {
   const { t } = useTranslation();
   const getLanguageName = useLanguageName();
   const servedLanguages = useServedLanguages();
-  const swappedPair = swapLanguages(pair, detectedLang);
+  const swappedPair = canSwap ? swapLanguages(pair, detectedLang) : null;
   const missingCode = [pair.target, pair.source].find(
     code =>
       code !== AUTO_DETECT &&

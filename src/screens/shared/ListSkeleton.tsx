@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/ListCell';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/theme';
-import { LIST_CONTENT_STYLE } from './Screen';
+import { LIST_CONTENT_STYLE } from './layout';
 
 const ROW_WIDTHS = ['75%', '60%', '85%', '55%', '70%'] as const;
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { useStore } from 'zustand';
-import { getWordSeparator } from '@/audio/joinTranscripts';
 import { AppText } from '@/components/AppText';
 import { LevelBars } from '@/components/LevelBars';
 import { Skeleton } from '@/components/Skeleton';
 import { UserText } from '@/components/UserText';
 import { useAppRuntime } from '@/services/AppRuntime';
+import { getWordSeparator } from '@/text/wordSeparator';
 import { type UserTextSize, useTheme } from '@/theme';
 
 interface LiveTranscriptProps {

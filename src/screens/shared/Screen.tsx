@@ -1,13 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import {
-  ScrollView,
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -84,38 +78,8 @@ export function Screen(props: ScreenProps): ReactElement {
   );
 }
 
-/** The controls that stay above a screen's scrolling content. */
-export function Toolbar(viewProps: ViewProps): ReactElement {
-  return <View {...viewProps} style={styles.toolbar} />;
-}
-
-export function ScrollContent({
-  contentContainerStyle,
-  ...scrollViewProps
-}: ScrollViewProps): ReactElement {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...scrollViewProps}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-    />
-  );
-}
-
-/** The padding of a virtualized list, to match `ScrollContent`. */
-export const LIST_CONTENT_STYLE = {
-  paddingHorizontal: spacing.lg,
-  paddingBottom: spacing.lg,
-};
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toolbar: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: spacing.md },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

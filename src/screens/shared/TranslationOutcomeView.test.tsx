@@ -95,6 +95,14 @@ describe('Speak', () => {
     expect(device.speechSynthesizer.speak).not.toHaveBeenCalled();
   });
 
+  it('ends when its tab is left', async () => {
+    const { device } = await showResult({ result: 'Hola' });
+    device.speechSynthesizer.speak.mockImplementation(createPendingPromise);
+    await press('Speak');
+    await press('History', 'tab');
+    expect(device.speechSynthesizer.speak.mock.calls[0][1].aborted).toBe(true);
+  });
+
   it('becomes Stop, which ends the speech', async () => {
     const { device } = await showResult({ result: 'Hola' });
     device.speechSynthesizer.speak.mockImplementation(createPendingPromise);

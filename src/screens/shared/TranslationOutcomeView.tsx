@@ -4,26 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { NoticeCard } from '@/components/Notice';
 import { ResultCard, ResultCardSkeleton } from '@/components/ResultCard';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import {
-  useRetryToast,
-  useTranslationNotices,
-} from '@/hooks/useFailureFeedback';
 import type { LanguageSelection } from '@/hooks/useLanguageSelection';
 import { useResultActions } from '@/hooks/useResultActions';
+import { useRetryToast } from '@/hooks/useRetryToast';
 import type { HistoryLink } from '@/hooks/useSavedTranslation';
 import type { TextTranslation } from '@/hooks/useTextTranslation';
+import { useTranslationNotices } from '@/hooks/useTranslationNotices';
 import type { Translation } from '@/storage/historyEntry';
 
 interface TranslationCardProps {
   translation: Translation;
-  saved: HistoryLink;
+  historyLink: HistoryLink;
 }
 
 export function TranslationCard({
   translation,
-  saved,
+  historyLink,
 }: TranslationCardProps): ReactElement {
-  const actions = useResultActions(translation, saved);
+  const actions = useResultActions(translation, historyLink);
   return <ResultCard content={translation} actions={actions} />;
 }
 
@@ -36,7 +34,7 @@ interface TranslationOutcomeViewProps {
 
 /** The result card, its skeleton, or the reason that there is no result. */
 export function TranslationOutcomeView({
-  textTranslation: { outcome, translation, saved, retry },
+  textTranslation: { outcome, translation, historyLink, retry },
   selection,
   isTyping = false,
 }: TranslationOutcomeViewProps): ReactElement | null {
@@ -49,7 +47,10 @@ export function TranslationOutcomeView({
   if (outcome.status === 'translated') {
     return (
       <View style={outcome.isOutdated && styles.outdated}>
-        <TranslationCard translation={outcome.translation} saved={saved} />
+        <TranslationCard
+          translation={outcome.translation}
+          historyLink={historyLink}
+        />
       </View>
     );
   }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,7 +18,11 @@ export function RecordingView({
 }): ReactElement {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { store } = useAppRuntime().dictation;
+  const {
+    device,
+    dictation: { store },
+  } = useAppRuntime();
+  useEffect(() => device.display.keepAwake('voice'), [device]);
   const isFinishing = useStore(store, state => state.status === 'finishing');
   const seconds = useStore(store, state => Math.floor(state.elapsedMs / 1_000));
   return (

@@ -51,6 +51,14 @@ describe('speaking', () => {
     ]);
   });
 
+  it('speaks the translation', async () => {
+    const { device } = await startRecording();
+    await speakAndStop(device.microphone);
+    expect(device.speechSynthesizer.speak.mock.calls).toMatchObject([
+      [{ text: `[es] ${FAKE_TRANSCRIPT}` }, {}],
+    ]);
+  });
+
   it('translates a typed correction', async () => {
     const { device } = await startRecording();
     await speakAndStop(device.microphone);

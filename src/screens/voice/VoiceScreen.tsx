@@ -1,40 +1,35 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { StackHeader } from '@/components/Header';
-import {
-  GlobeIcon,
-  MicrophoneSlashIcon,
-  WarningCircleIcon,
-  WaveformIcon,
-} from '@/components/icons';
-import { type Notice, NoticeView } from '@/components/Notice';
+import { WarningCircleIcon, WaveformIcon } from '@/components/icons';
+import { NoticeView } from '@/components/Notice';
 import { useIsOnline } from '@/hooks/useAppStatus';
 import { useSpokenLanguages } from '@/hooks/useLanguageSelection';
 import { useMicrophoneAccess } from '@/hooks/useMicrophoneAccess';
-import { useServedLanguage } from '@/hooks/useServedLanguages';
+import { useAutoSpeak } from '@/hooks/usePlayback';
 import { useTextTranslation } from '@/hooks/useTextTranslation';
-import { useLanguageName } from '@/i18n/useLanguageName';
-import { goBack, openTab } from '@/navigation/actions';
+import { goBack } from '@/navigation/actions';
 import { useAppRuntime } from '@/services/AppRuntime';
 import { EditableTranslation } from '../shared/EditableTranslation';
 import { LanguageToolbar } from '../shared/LanguageToolbar';
-import { Screen, ScrollContent } from '../shared/Screen';
+import { ScrollContent } from '../shared/layout';
+import { Screen } from '../shared/Screen';
 import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingView } from './RecordingView';
+import { useBlockingNotice } from './useBlockingNotice';
 import { useVoiceInput } from './useVoiceInput';
 
 export function VoiceScreen(): ReactElement {
   const { t } = useTranslation();
   const { dictation } = useAppRuntime();
-  const getLanguageName = useLanguageName();
   const isOnline = useIsOnline();
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
   const selection = useSpokenLanguages('spoken');
   const { pair } = selection;
-  const canRecognize = useServedLanguage(pair.source)?.sttAvailable ?? false;
   const access = useMicrophoneAccess();
+  const blockingNotice = useBlockingNotice(selection, access);
   const voiceInput = useVoiceInput(pair.source);
   const { text } = voiceInput;
   const status = useStore(dictation.store, state => state.status);
@@ -46,37 +41,17 @@ export function VoiceScreen(): ReactElement {
     shouldSave: true,
   });
 
-  const language = getLanguageName(pair.source);
-  const typeInstead = (): void => openTab('/');
-  const chooseLanguage = {
-    label: t('languages.choose'),
-    onPress: selection.chooseSource,
-  };
-
-  /** What has to change before the microphone can be offered. */
-  function getObstacle(): Notice | null {
-    if (access.isDenied) return access.describeDenial(typeInstead);
-    if (!selection.isSourceChosen) {
-      const onPress = (): void => selection.setPair(pair);
-      return {
-        icon: GlobeIcon,
-        title: t('languages.spoken'),
-        message: t('voice.chooseMessage'),
-        actions: [{ label: language, onPress }, chooseLanguage],
-      };
-    }
-    if (canRecognize) return null;
-    return {
-      icon: MicrophoneSlashIcon,
-      title: t('voice.unavailableTitle', { language }),
-      message: t('voice.unavailableMessage'),
-      actions: [
-        chooseLanguage,
-        { label: t('actions.typeInstead'), onPress: typeInstead },
-      ],
-    };
-  }
-  const obstacle = getObstacle();
+  const { translation } = textTranslation;
+  const speak = useAutoSpeak();
+  const speakTranslation = useEffectEvent(() => {
+    // A late result must not sound into the next recording.
+    if (!translation || status !== 'idle') return;
+    void speak({
+      text: translation.resultText,
+      language: translation.targetLang,
+    });
+  });
+  useEffect(() => speakTranslation(), [translation]);
 
   async function toggleRecording(): Promise<void> {
     if (isRecording) dictation.stop();
@@ -84,7 +59,7 @@ export function VoiceScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (obstacle) return <NoticeView {...obstacle} />;
+    if (blockingNotice) return <NoticeView {...blockingNotice} />;
     if (status !== 'idle') return <RecordingView language={pair.source} />;
     if (voiceInput.error) {
       const retry = { label: t('actions.retry'), onPress: voiceInput.retry };
@@ -129,7 +104,7 @@ export function VoiceScreen(): ReactElement {
     <Screen
       scheme="dark"
       footer={
-        !obstacle &&
+        !blockingNotice &&
         !isKeyboardOpen && (
           <MicrophoneButton
             label={buttonLabels[status]}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DictationResult } from '@/audio/createDictation';
-import { useRetryToast } from '@/hooks/useFailureFeedback';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useRetryToast } from '@/hooks/useRetryToast';
 import { useAppRuntime } from '@/services/AppRuntime';
 
 export interface VoiceInput {
@@ -15,22 +15,23 @@ export interface VoiceInput {
   retry(): Promise<void>;
 }
 
+const NO_INPUT: Pick<VoiceInput, 'text' | 'error'> = { text: '', error: null };
+
 export function useVoiceInput(language: string): VoiceInput {
   const { t } = useTranslation();
   const { dictation } = useAppRuntime();
   const { showToast } = useFeedback();
-  const [textByLanguage, setTextByLanguage] = useState<Record<string, string>>(
-    {},
-  );
-  const setText = (text: string): void =>
-    setTextByLanguage({ [language]: text });
-  const [error, setError] = useState<unknown>(null);
+  const [input, setInput] = useState({ language, ...NO_INPUT });
+  const { text, error } = input.language === language ? input : NO_INPUT;
+  const setText = (newText: string): void =>
+    setInput({ language, text: newText, error: null });
 
   function handleResult(result: DictationResult): void {
-    if (result.type === 'cancelled') return;
-    setError(result.type === 'transcriptionFailed' ? result.error : null);
     if (result.type === 'transcript') setText(result.text);
+    if (result.type === 'transcriptionFailed')
+      setInput({ language, text, error: result.error });
     if (result.type === 'silence' || result.type === 'microphoneFailed') {
+      setText(text);
       showToast(t(`voice.${result.type}`));
     }
   }
@@ -39,7 +40,7 @@ export function useVoiceInput(language: string): VoiceInput {
   useRetryToast(error, retry);
 
   return {
-    text: textByLanguage[language] ?? '',
+    text,
     error,
     setText,
     retry,

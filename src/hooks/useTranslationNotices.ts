@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ChatsCircleIcon,
@@ -11,23 +10,10 @@ import { useLanguageName } from '@/i18n/useLanguageName';
 import { openTab } from '@/navigation/actions';
 import { getFailureReason, getUnsupportedLanguage } from '@/services/ApiError';
 import { changeTarget } from '@/text/languagePair';
-import { useFeedback } from './useFeedback';
+import { useIsOnline } from './useAppStatus';
 import type { LanguageSelection } from './useLanguageSelection';
 import { useServedLanguages } from './useServedLanguages';
 import { useSetting } from './useSettings';
-
-/** Shows the retry toast once for each `error` that is a timeout or a 429. */
-export function useRetryToast(error: unknown, retry: () => void): void {
-  const { t } = useTranslation();
-  const { showToast } = useFeedback();
-  const showRetryToast = useEffectEvent(() => {
-    const action = { label: t('actions.retry'), onPress: retry };
-    const reason = getFailureReason(error);
-    if (reason === 'timeout') showToast(t('errors.timeout'), action);
-    if (reason === 'rate_limited') showToast(t('errors.busy'), action);
-  });
-  useEffect(() => showRetryToast(), [error]);
-}
 
 export interface TranslationNotices {
   offline: Notice;
@@ -43,7 +29,8 @@ export function useTranslationNotices(
   const { t } = useTranslation();
   const getLanguageName = useLanguageName();
   const servedLanguages = useServedLanguages();
-  const uiLang = useSetting('uiLang');
+  const isOnline = useIsOnline();
+  const preferredTargets = [useSetting('uiLang'), useSetting('defaultTarget')];
   const { pair, setPair, chooseSource, chooseTarget } = selection;
 
   function describeUnsupportedLanguage(code?: string): Notice {
@@ -79,15 +66,15 @@ export function useTranslationNotices(
     };
   }
 
-  const changeTargetAction =
-    uiLang === pair.target
-      ? { label: t('result.chooseTarget'), onPress: chooseTarget }
-      : {
-          label: t('result.translateInto', {
-            language: getLanguageName(uiLang),
-          }),
-          onPress: () => setPair(changeTarget(pair, uiLang)),
-        };
+  const otherTarget = preferredTargets.find(code => code !== pair.target);
+  const changeTargetAction = otherTarget
+    ? {
+        label: t('result.translateInto', {
+          language: getLanguageName(otherTarget),
+        }),
+        onPress: () => setPair(changeTarget(pair, otherTarget)),
+      }
+    : { label: t('result.chooseTarget'), onPress: chooseTarget };
 
   return {
     offline: {
@@ -118,7 +105,9 @@ export function useTranslationNotices(
         icon: WarningCircleIcon,
         title: t(`errors.${cause}Title`),
         message: t(`errors.${cause}Message`),
-        actions: [{ label: t('actions.retry'), onPress: retry }],
+        actions: [
+          { label: t('actions.retry'), isDisabled: !isOnline, onPress: retry },
+        ],
       };
     },
   };
