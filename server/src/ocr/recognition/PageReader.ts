@@ -15,7 +15,7 @@ import { createTextLine, flipTextLine, type TextLine } from './TextLine';
 
 /** Bounds the time of a second reading on a dense page, in pixels of line width. */
 const MAX_REREAD_WIDTH = 10_000;
-const MAX_RETRY_CONFIDENCE = 0.8;
+const MAX_RETRY_CONFIDENCE = 0.75;
 /** Narrower boxes that stay unread are mostly icons. */
 const MIN_RETRY_ASPECT_RATIO = 1.5;
 /** In line heights. */

@@ -4,6 +4,8 @@ import type { TextLine } from './TextLine';
 
 /** From here on, Tesseract's accents and non-Latin letters are probably real. */
 const PLAUSIBLE_CONFIDENCE = 0.55;
+/** The Latin model rates other scripts lower than this. */
+const MIN_LATIN_CONFIDENCE = 0.75;
 const CERTAIN_CONFIDENCE = 0.85;
 /** The Cyrillic and Greek models misread English as their own script up to here. */
 const MAX_IMITATION_CONFIDENCE = 0.91;
@@ -124,6 +126,6 @@ export function isScriptKnown(line: TextLine): boolean {
   // PP-OCR's confidence does not count: it is high on Greek and Cyrillic too.
   const minConfidence = mayBeMisreadAsLatin(text)
     ? DICTIONARY_CONFIDENCE
-    : CERTAIN_CONFIDENCE;
+    : MIN_LATIN_CONFIDENCE;
   return line.tesseractReading.confidence >= minConfidence;
 }

@@ -9,6 +9,7 @@ import { flipTextLine, type TextLine } from './TextLine';
 const MIN_CONFIDENCE = 0.75;
 const MIN_LATIN_LETTER_COUNT = 4;
 const MAX_INNER_CAPITAL_COUNT = 2;
+const MIN_HAN_CONFIDENCE = 0.5;
 const MIN_SIMPLIFIED_COUNT = 2;
 
 /** The scripts for which PP-OCR's orientation model is better than chance. */
@@ -46,7 +47,10 @@ async function guessModel(
   );
   const certainText = certainReadings.map(({ text }) => text).join(' ');
 
-  if (countSimplifiedCharacters(certainText) >= MIN_SIMPLIFIED_COUNT) {
+  const simplifiedCount = sumBy(readings, ({ text, confidence }) =>
+    confidence >= MIN_HAN_CONFIDENCE ? countSimplifiedCharacters(text) : 0,
+  );
+  if (simplifiedCount >= MIN_SIMPLIFIED_COUNT) {
     return models.find(({ script }) => script === 'Hans');
   }
   if (
