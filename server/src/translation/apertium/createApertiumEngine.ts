@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 import { BoundedQueue } from '../../runtime/BoundedQueue';
 import type { EngineStatus } from '../../services';
+import { splitIntoSentences } from '../chunking/sentences';
 import type { LanguagePair, TranslationEngine } from '../TranslationEngine';
 import {
   listModes,
@@ -10,7 +11,6 @@ import {
 } from './modes';
 import type { Pipeline } from './Pipeline';
 import { PipelinePool } from './PipelinePool';
-import { splitIntoSentences } from './sentences';
 import { applyTypography, collapseSpaces, normalizeSource } from './typography';
 
 const CONCURRENT_REQUESTS_PER_PAIR = 16;
@@ -97,7 +97,7 @@ export function createApertiumEngine({
     });
     const translateLine = async (line: string): Promise<string> => {
       const sentences = await sentenceQueue.addAll(
-        splitIntoSentences(normalizeSource(line, pair.source)).map(
+        splitIntoSentences(normalizeSource(line, pair.source), pair.source).map(
           sentence => () => {
             signal.throwIfAborted();
             return translateSentence(sentence, pipelines, pair.target);

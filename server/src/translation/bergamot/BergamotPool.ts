@@ -2,7 +2,7 @@ import { Piscina } from 'piscina';
 import { resolveWorkerPath } from '../../paths';
 import { ServiceError } from '../../ServiceError';
 import type { BergamotTask } from './bergamot.worker';
-import { isLooping } from './chunking/isLooping';
+import { isLooping } from '../chunking/isLooping';
 import type { ModelFiles } from './modelFiles';
 
 /** Covers starting a worker, loading a model and translating one chunk. */

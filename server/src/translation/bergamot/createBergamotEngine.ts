@@ -1,20 +1,20 @@
 import type { ServerConfig } from '../../config';
 import { ServiceError } from '../../ServiceError';
 import type { EngineStatus } from '../../services';
+import { PIVOT_LANGUAGE } from '../routing';
 import type { LanguagePair, TranslationEngine } from '../TranslationEngine';
 import { BergamotPool } from './BergamotPool';
 import {
   assembleLines,
   groupIntoChunks,
   listTranslatableSegments,
-} from './chunking/chunks';
-import { ChunkScheduler } from './chunking/ChunkScheduler';
-import { splitIntoSentences, splitLongSentence } from './chunking/sentences';
+} from '../chunking/chunks';
+import { ChunkScheduler } from '../chunking/ChunkScheduler';
+import { splitIntoSentences, splitLongSentence } from '../chunking/sentences';
 import {
   findInstalledModels,
   formatDirection,
   type ModelFiles,
-  PIVOT_LANGUAGE,
 } from './modelFiles';
 
 /** About half a second of a worker's time with a base model. */
@@ -24,7 +24,7 @@ const MAX_CHUNK_LENGTH = 500;
 const MAX_CHUNK_COUNT_PER_WORKER = 12;
 
 /** Returns the models to apply in turn, or undefined if one is not installed. */
-function findRoute(
+function findModelRoute(
   models: ReadonlyMap<string, ModelFiles>,
   { source, target }: LanguagePair,
 ): ModelFiles[] | undefined {
@@ -74,9 +74,9 @@ export async function createBergamotEngine(
   return {
     name: 'bergamot',
     status: getStatus([...models.keys()]),
-    supportsPair: pair => findRoute(models, pair) !== undefined,
+    supportsPair: pair => findModelRoute(models, pair) !== undefined,
     async translateLines(lines, pair, signal) {
-      const route = findRoute(models, pair);
+      const route = findModelRoute(models, pair);
       if (!route) {
         const message = `no Bergamot models for ${formatDirection(pair)}`;
         throw new ServiceError('engine_unavailable', message);

@@ -4,9 +4,6 @@ import path from 'node:path';
 import { findLanguage } from '@tolka/contract';
 import type { LanguagePair } from '../TranslationEngine';
 
-/** Every model translates from or to this language. */
-export const PIVOT_LANGUAGE = 'en';
-
 export interface ModelFiles {
   /** The direction, as `formatDirection` writes it. */
   direction: string;

@@ -4,13 +4,13 @@ import {
   assembleLines,
   groupIntoChunks,
   listTranslatableSegments,
-} from '../bergamot/chunking/chunks';
-import { ChunkScheduler } from '../bergamot/chunking/ChunkScheduler';
+} from '../chunking/chunks';
+import { ChunkScheduler } from '../chunking/ChunkScheduler';
 import {
   joinSentences,
   splitIntoSentences,
   splitLongSentence,
-} from '../bergamot/chunking/sentences';
+} from '../chunking/sentences';
 import type { TranslationEngine } from '../TranslationEngine';
 import { LlmClient } from './LlmClient';
 import { translateChunk } from './translateChunk';

@@ -1,8 +1,5 @@
-import { isLooping } from '../bergamot/chunking/isLooping';
-import {
-  joinSentences,
-  splitIntoSentences,
-} from '../bergamot/chunking/sentences';
+import { isLooping } from '../chunking/isLooping';
+import { joinSentences, splitIntoSentences } from '../chunking/sentences';
 import type { LanguagePair } from '../TranslationEngine';
 import { createLlmError, type LlmClient } from './LlmClient';
 import { buildPrompt, parseAnswerLines } from './prompt';

@@ -1,6 +1,7 @@
 import { findLanguage } from '@tolka/contract';
 import { Presets, SingleBar } from 'cli-progress';
-import { formatDirection, PIVOT_LANGUAGE } from '../modelFiles';
+import { PIVOT_LANGUAGE } from '../../routing';
+import { formatDirection } from '../modelFiles';
 import { fetchResource } from './fetchResource';
 import { installModel, isModelInstalled } from './installModel';
 import { type ReleasedModel, selectReleasedModels } from './modelIndex';

@@ -4,8 +4,9 @@ import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
+import { PIVOT_LANGUAGE } from '../../routing';
 import { BergamotPool } from '../BergamotPool';
-import { findModelFiles, formatDirection, PIVOT_LANGUAGE } from '../modelFiles';
+import { findModelFiles, formatDirection } from '../modelFiles';
 import { fetchResource } from './fetchResource';
 import type { ReleasedModel, RemoteFile } from './modelIndex';
 

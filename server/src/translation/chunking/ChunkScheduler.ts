@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 import PQueue from 'p-queue';
-import { ServiceError } from '../../../ServiceError';
+import { ServiceError } from '../../ServiceError';
 
 export interface ChunkSchedulerOptions {
   name: string;

@@ -4,8 +4,12 @@ const UNSPACED_SCRIPTS = new Set(['Hans', 'Hant', 'Jpan']);
 
 // Intl.Segmenter ends a sentence at every full stop before a capital letter.
 const ABBREVIATION_AT_END =
-  /(?<![\p{L}\p{N}])(?:\p{Lu}|Mrs?|Ms|Dra?|Prof|St|Mt|Sra?|Srta|Sig|Mme|Nr|vs|e\.g|i\.e|bzw|ca|ул|г)\.\s*$/u;
+  /(?<![\p{L}\p{N}])(?:\p{Lu}|Mrs?|Ms|Dra?|Prof|St|Mt|Sra?|Srta|Sta|Sig|Dott|Mme|Mlle|Av|Gen|Gov|Nr|vs|e\.g|i\.e|bzw|ca|ул|г)\.\s*$/u;
 const GERMAN_ORDINAL_AT_END = /(?<![\p{N}.,:])\d{1,2}\.\s*$/u;
+/** No space follows the question mark of a link, or the full stop of a code. */
+const UNSPACED_MARK_AT_END = /[.!?]$/;
+const NUMBER_SIGN_AT_END = /\bNo\.\s*$/;
+const QUOTATION_AT_END = /["”»)]\s*$/;
 
 // Intl.Segmenter attaches an opening quotation mark to the sentence before it,
 // unless a space separates them.
@@ -14,10 +18,17 @@ const OPENING_QUOTE_AFTER_SENTENCE = /(?<=[。！？])(?=[“‘「『（])/gu;
 const sentenceSegmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
-function endsInsideSentence(text: string, language: string): boolean {
+function endsInsideSentence(
+  segment: string,
+  nextCharacter: string,
+  language: string,
+): boolean {
   return (
-    ABBREVIATION_AT_END.test(text) ||
-    (language === 'de' && GERMAN_ORDINAL_AT_END.test(text))
+    ABBREVIATION_AT_END.test(segment) ||
+    (language === 'de' && GERMAN_ORDINAL_AT_END.test(segment)) ||
+    (UNSPACED_MARK_AT_END.test(segment) && /[!-~]/.test(nextCharacter)) ||
+    (NUMBER_SIGN_AT_END.test(segment) && /\d/.test(nextCharacter)) ||
+    (QUOTATION_AT_END.test(segment) && /\p{Ll}/u.test(nextCharacter))
   );
 }
 
@@ -25,9 +36,10 @@ export function splitIntoSentences(line: string, language: string): string[] {
   const sentences: string[] = [];
   const spacedLine = line.replace(OPENING_QUOTE_AFTER_SENTENCE, ' ');
   let sentence = '';
-  for (const { segment } of sentenceSegmenter.segment(spacedLine)) {
+  for (const { segment, index } of sentenceSegmenter.segment(spacedLine)) {
     sentence += segment;
-    if (endsInsideSentence(segment, language)) continue;
+    const nextCharacter = spacedLine.charAt(index + segment.length);
+    if (endsInsideSentence(segment, nextCharacter, language)) continue;
     sentences.push(sentence);
     sentence = '';
   }

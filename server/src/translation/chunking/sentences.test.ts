@@ -14,6 +14,10 @@ describe('splitIntoSentences', () => {
     ['en', ['Ask Dr. Lee or J. K. Smith.', 'It costs 4.50.']],
     ['de', ['Wir kommen am 3. Oktober.', 'Es regnet.']],
     ['en', ['Go to gate 3.', 'Wait there.']],
+    ['es', ['Llegué.', '¿Dónde estás?', 'ven aquí']],
+    ['en', ['Open example.org/map?day=2 now.', 'Thanks.']],
+    ['en', ['No.', 'Take bus No. 5 Express.']],
+    ['en', ['She asked "Why?" and left.', 'We stayed.']],
   ])('finds the %s sentences %j', (language, sentences) => {
     expect(splitIntoSentences(sentences.join(' '), language)).toEqual(
       sentences,
