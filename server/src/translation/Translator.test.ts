@@ -123,6 +123,28 @@ describe('the phrase table', () => {
     });
   });
 
+  it('answers its sentences of a mixed line', async () => {
+    const { result } = await translateText(
+      'See a.org/?day=2 now. Thank you.',
+      'en',
+      'es',
+    );
+
+    expect(result).toBe('[bergamot es] See a.org/?day=2 now. Gracias.');
+  });
+
+  it('answers a line of several phrases without an engine', async () => {
+    const { result } = await translateText('Gracias. Gracias.', 'es', 'ja');
+
+    expect(result).toBe('ありがとう。ありがとう。');
+  });
+
+  it('leaves the sentences of a line without a phrase together', async () => {
+    const { result } = await translateText('It rains. We stay.', 'en', 'es');
+
+    expect(result).toBe('[bergamot es] It rains. We stay.');
+  });
+
   it('takes a phrase through English to a target without a table', async () => {
     const { result } = await translateText('ありがとう。', 'ja', 'de');
 

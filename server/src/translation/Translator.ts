@@ -8,6 +8,7 @@ import {
 } from '@tolka/contract';
 import { ServiceError } from '../ServiceError';
 import type { TranslationService } from '../services';
+import { assembleLines, listTranslatableSegments } from './chunking/chunks';
 import type { LanguageDetector } from './detection/LanguageDetector';
 import type { PhraseTable } from './phrases/PhraseTable';
 import { parseLayout } from './protection/layout';
@@ -73,12 +74,18 @@ export class Translator implements TranslationService {
     const source = detectedLang ?? request.source;
     if (source === target) return { result: text, detectedLang, engine: null };
 
+    const segmentsByLine = lines.map(line =>
+      this.parts.phraseTable.splitAtPhrases(line, source),
+    );
     const { translations, engine } = await this.translateLines(
-      lines,
+      listTranslatableSegments(segmentsByLine),
       { source, target },
       signal,
     );
-    return { result: assemble(translations), detectedLang, engine };
+    const result = assemble(
+      assembleLines(segmentsByLine, translations, target),
+    );
+    return { result, detectedLang, engine };
   }
 
   async close(): Promise<void> {

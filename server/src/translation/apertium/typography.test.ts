@@ -17,6 +17,16 @@ describe('applyTypography', () => {
     expect(applyTypography('llegamos.', 'We arrived.', 'es')).toBe('Llegamos.');
   });
 
+  it('writes the translation of a sign in capitals', () => {
+    expect(
+      applyTypography('Closed ON MONDAYS', 'CERRADO LOS LUNES', 'en'),
+    ).toBe('CLOSED ON MONDAYS');
+  });
+
+  it.each(['I', 'A ZX1'])('does not take "%s" for a sign', original => {
+    expect(applyTypography('Yo', original, 'es')).toBe('Yo');
+  });
+
   it('removes the capital that follows an unknown name', () => {
     expect(applyTypography('Ziri Was here.', 'Ziri estaba aquí.', 'en')).toBe(
       'Ziri was here.',

@@ -19,6 +19,13 @@ function restoreInitialCapital(translation: string, original: string): string {
   return translation.replace(/[\p{L}\p{N}]/u, initial => initial.toUpperCase());
 }
 
+/** Apertium keeps the capitals of only some words of a sign: "Closed ON MONDAYS". */
+function restoreAllCapitals(translation: string, original: string): string {
+  const isInCapitals =
+    /\p{Lu}{2}(?!\d)/u.test(original) && !/\p{Ll}/u.test(original);
+  return isInCapitals ? translation.toUpperCase() : translation;
+}
+
 /** After an opening name that it does not know, Apertium adds a capital. */
 function removeCapitalAfterName(translation: string, original: string): string {
   return translation.replace(
@@ -62,8 +69,9 @@ export function applyTypography(
   original: string,
   target: string,
 ): string {
-  const sentence = removeCapitalAfterName(
-    restoreInitialCapital(translation, original),
+  const capitalized = restoreInitialCapital(translation, original);
+  const sentence = restoreAllCapitals(
+    removeCapitalAfterName(capitalized, original),
     original,
   ).replace(/\s(?=[.,;:?!](?: |$))/g, '');
   if (target === 'es') return addInvertedMark(sentence);

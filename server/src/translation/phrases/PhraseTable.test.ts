@@ -10,12 +10,17 @@ const table = new PhraseTable(
         sorry: 'I’m sorry.',
         halal: 'Is this halal?',
         help: 'Help!',
+        toilet: 'Where is the toilet?',
+        noIce: 'No ice, please.',
+        yes: 'Yes.',
       },
       es: {
         hello: 'Hola.',
         sorry: 'Lo siento.',
         halal: '¿Es halal?',
         help: '¡Ayuda!',
+        toilet: '¿Dónde está el baño?',
+        noIce: 'Sin hielo, por favor.',
       },
       ar: { halal: 'هل هذا حلال؟' },
       el: { halal: 'Είναι χαλάλ;' },
@@ -23,6 +28,7 @@ const table = new PhraseTable(
       ja: { hello: 'こんにちは。', halal: 'ハラールですか？' },
       th: { halal: 'ฮาลาลไหม' },
       tr: { help: 'İmdat!' },
+      vi: { yes: 'Vâng.' },
       ur: { hello: 'سلام۔' },
     }),
   ),
@@ -37,6 +43,11 @@ describe('PhraseTable.translate', () => {
     ['en', 'HELLO!', 'Hello.'],
     ['en', "i'm  sorry.", 'I’m sorry.'],
     ['en', 'is this halal', 'Is this halal?'],
+    ['en', 'I am sorry.', 'I’m sorry.'],
+    ['en', "Where's the toilet?", 'Where is the toilet?'],
+    ['es', 'sin hielo por favor.', 'No ice, please.'],
+    ['es', 'Dónde está el baño', 'Where is the toilet?'],
+    ['es', 'donde esta el baño?', 'Where is the toilet?'],
     ['es', 'ayuda.', 'Help!'],
     ['es', 'Es halal ?', 'Is this halal?'],
     ['es', '¿Es halal', 'Is this halal?'],
@@ -60,7 +71,15 @@ describe('PhraseTable.translate', () => {
     expect(table.translate('Es halal.', 'es', 'en')).toBeUndefined();
   });
 
-  it('does not match part of a line', () => {
+  it('does not match a line whose comma is elsewhere', () => {
+    expect(table.translate('No, ice please.', 'en', 'es')).toBeUndefined();
+  });
+
+  it('does not match a single word with another accent', () => {
+    expect(table.translate('Vàng.', 'vi', 'en')).toBeUndefined();
+  });
+
+  it('does not match part of a sentence', () => {
     expect(table.translate('Hello, Ana.', 'en', 'es')).toBeUndefined();
   });
 
@@ -73,9 +92,29 @@ describe('PhraseTable.translate', () => {
   });
 });
 
+describe('PhraseTable.splitAtPhrases', () => {
+  it('separates two phrases that a comma joins', () => {
+    expect(table.splitAtPhrases('Hello, is this halal?', 'en')).toEqual([
+      'Hello.',
+      'is this halal?',
+    ]);
+  });
+
+  it.each(['Hello, Ana.', 'Hola. It is a greeting.'])(
+    'keeps the English line "%s" whole',
+    line => {
+      expect(table.splitAtPhrases(line, 'en')).toEqual([line]);
+    },
+  );
+});
+
 describe('PhraseTable.findLanguage', () => {
   it('gives a shared phrase to the more widely spoken language', () => {
     expect(table.findLanguage(['Hola'])).toBe('es');
+  });
+
+  it('finds the language of several phrases on one line', () => {
+    expect(table.findLanguage(['こんにちは。ハラールですか？'])).toBe('ja');
   });
 
   it('finds no language unless it has every line', () => {
