@@ -38,10 +38,10 @@ export class Lexicon {
   }
 
   /** The supplement's senses come first, then WordNet's by sense number. */
-  findSenses(word: string): Sense[] {
+  findSenses(word: string, partOfSpeech?: InflectedClass): Sense[] {
     return [
-      ...(this.supplement.get(word) ?? []),
-      ...findWordNetSenses(this.wordNet, word),
+      ...this.findSupplementSenses(word, partOfSpeech),
+      ...findWordNetSenses(this.wordNet, word, partOfSpeech),
     ];
   }
 
@@ -67,14 +67,21 @@ export class Lexicon {
     );
   }
 
+  private findSupplementSenses(
+    word: string,
+    partOfSpeech?: InflectedClass,
+  ): Sense[] {
+    return (this.supplement.get(word) ?? []).filter(
+      sense => !partOfSpeech || sense.partOfSpeech === partOfSpeech,
+    );
+  }
+
   private findBaseForm(
     word: string,
     partOfSpeech: InflectedClass,
   ): BaseForm | undefined {
-    const supplementStems = listRegularStems(word, partOfSpeech).filter(stem =>
-      this.supplement
-        .get(stem)
-        ?.some(sense => sense.partOfSpeech === partOfSpeech),
+    const supplementStems = listRegularStems(word, partOfSpeech).filter(
+      stem => this.findSupplementSenses(stem, partOfSpeech).length > 0,
     );
     for (const lemma of [
       ...listBaseForms(word, partOfSpeech),
@@ -83,9 +90,7 @@ export class Lexicon {
       const isSymbol =
         lemma.length < MIN_LENGTH_BEFORE_S && word === `${lemma}s`;
       if (isSymbol) continue;
-      const senses = this.findSenses(lemma).filter(
-        sense => sense.partOfSpeech === partOfSpeech,
-      );
+      const senses = this.findSenses(lemma, partOfSpeech);
       if (senses.length > 0) return { lemma, partOfSpeech, senses };
     }
     return undefined;

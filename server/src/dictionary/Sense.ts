@@ -1,5 +1,8 @@
 import type { PartOfSpeech } from '@tolka/contract';
 
+/** For each part of speech of an entry. */
+export const MAX_SENSE_COUNT = 10;
+
 export interface Sense {
   /** As written in this sense: `Turkey` or `turkey`. */
   word: string;

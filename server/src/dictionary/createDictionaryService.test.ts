@@ -54,6 +54,16 @@ describe('an entry', () => {
     expect((await listDefinitions('car'))[0]).toMatch(/^A motor vehicle/);
   });
 
+  it.each([
+    ['centre', 'center'],
+    ['colour', 'color'],
+    ['favourite', 'favorite'],
+    ['programme', 'program'],
+  ])('starts "%s" with the same sense as "%s"', async (british, american) => {
+    const [expectedDefinition] = await listDefinitions(american);
+    expect((await listDefinitions(british))[0]).toBe(expectedDefinition);
+  });
+
   it('chooses the example that uses the word', async () => {
     const meaning = await findMeaning('travel', 'verb');
     expect(meaning?.definitions[0]?.example).toBe(
@@ -135,6 +145,8 @@ describe('an inflected form', () => {
     ['does', 'do'],
     ['gave up', 'give up'],
     ['ice creams', 'ice cream'],
+    ['mothers-in-law', 'mother-in-law'],
+    ['looking forward to', 'look forward to'],
     ['selfies', 'selfie'],
     ['vlogged', 'vlog'],
   ])('"%s" gives the entry of "%s"', async (word, expectedHeadword) => {

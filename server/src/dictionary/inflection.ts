@@ -29,16 +29,25 @@ function listLemmas(word: string, wordClass: InflectedClass): string[] {
   return wordClass === 'verb' && lemma === stem ? [`${stem}e`, lemma] : [lemma];
 }
 
-/** A phrase inflects its first word if it is a verb, and otherwise its last. */
+/**
+ * A verb inflects its first word, and an adjective its last. A noun can inflect
+ * either: `ice creams`, `mothers-in-law`.
+ */
+const HEAD_WORDS: Record<InflectedClass, RegExp[]> = {
+  noun: [/[^ ]+$/, /^[^ -]+(?=[ -])/],
+  verb: [/^[^ ]+/],
+  adjective: [/[^ ]+$/],
+};
+
 function mapHeadWord(
   phrase: string,
   wordClass: InflectedClass,
   listForms: (word: string) => string[],
 ): string[] {
-  const words = phrase.split(' ');
-  const headIndex = wordClass === 'verb' ? 0 : words.length - 1;
-  return listForms(words[headIndex] ?? '').map(form =>
-    words.with(headIndex, form).join(' '),
+  return HEAD_WORDS[wordClass].flatMap(headWord =>
+    listForms(headWord.exec(phrase)?.[0] ?? '').map(form =>
+      phrase.replace(headWord, () => form),
+    ),
   );
 }
 

@@ -1,8 +1,7 @@
 import type { Meaning, PartOfSpeech } from '@tolka/contract';
 import { listBaseForms } from './inflection';
-import { type Sense, sumFrequencies } from './Sense';
+import { MAX_SENSE_COUNT, type Sense, sumFrequencies } from './Sense';
 
-const MAX_DEFINITION_COUNT = 10;
 const MAX_SYNONYM_COUNT = 8;
 /** The synonyms of a much rarer sense would mislead: `firm` for `house`. */
 const MIN_SYNONYM_FREQUENCY_RATIO = 0.1;
@@ -69,7 +68,7 @@ export function createMeanings(
     ({ partOfSpeech, senses }) => ({
       partOfSpeech,
       definitions: senses
-        .slice(0, MAX_DEFINITION_COUNT)
+        .slice(0, MAX_SENSE_COUNT)
         .map(sense => createDefinition(headword, sense)),
       synonyms: listSynonyms(headword, senses),
     }),

@@ -15,6 +15,16 @@ export function normalizeWord(word: string): string {
     .replace(/\s+/g, ' ');
 }
 
+/** By rule alone, so the result can be another word: `four` gives `for`. */
+export function convertToAmericanSpelling(word: string): string {
+  return word
+    .replace(/(?<=.)our/, 'or')
+    .replace(/(?<=[bt])re$/, 'er')
+    .replace(/(?<=[iy])s(?=(?:e|ed|ation)$)/, 'z')
+    .replace(/ence$/, 'ense')
+    .replace(/amme$/, 'am');
+}
+
 /** Lists the spellings under which `query` may be entered, closest first. */
 export function listSpellings(query: string): string[] {
   const normalized = normalizeWord(query).trim();

@@ -1,6 +1,7 @@
 import { containsWord } from './inflection';
-import type { Sense } from './Sense';
-import type { SenseIndexEntry, Synset, WordNet } from './WordNet';
+import { MAX_SENSE_COUNT, type Sense } from './Sense';
+import { convertToAmericanSpelling } from './spelling';
+import type { SenseIndexEntry, Synset, WordClass, WordNet } from './WordNet';
 
 const MAX_SIMILAR_ADJECTIVE_COUNT = 5;
 /** "See also" and "similar to". */
@@ -68,9 +69,43 @@ function listSynonyms(
     : synset.words;
 }
 
-export function findWordNetSenses(wordNet: WordNet, lemma: string): Sense[] {
+/**
+ * WordNet's tagged corpus is American, so the senses of a British spelling are
+ * in no useful order: its first `centre` is a region of France.
+ */
+function listEntriesByFrequency(
+  wordNet: WordNet,
+  lemma: string,
+): SenseIndexEntry[] {
+  const entries = wordNet.findIndexEntries(lemma);
+  const americanLemma = convertToAmericanSpelling(lemma);
+  if (americanLemma === lemma) return entries;
+  const americanEntries = wordNet.findIndexEntries(americanLemma);
+  return entries
+    .map(
+      entry =>
+        americanEntries.find(
+          ({ wordClass, synsetOffset }) =>
+            wordClass === entry.wordClass &&
+            synsetOffset === entry.synsetOffset,
+        ) ?? entry,
+    )
+    .sort((first, second) => second.tagCount - first.tagCount);
+}
+
+/** Reads only the senses that an entry can show, in `wordClass` if it is given. */
+export function findWordNetSenses(
+  wordNet: WordNet,
+  lemma: string,
+  wordClass?: WordClass,
+): Sense[] {
   const key = lemma.replaceAll('_', ' ');
-  return wordNet.findIndexEntries(key).map(entry => {
+  const entries = listEntriesByFrequency(wordNet, key).filter(
+    entry =>
+      entry.senseNumber <= MAX_SENSE_COUNT &&
+      (!wordClass || entry.wordClass === wordClass),
+  );
+  return entries.map(entry => {
     const synset = wordNet.readSynset(entry.wordClass, entry.synsetOffset);
     const { definition, examples } = parseGloss(synset.gloss);
     const word = synset.words.find(other => other.toLowerCase() === key) ?? key;
