@@ -28,6 +28,12 @@ describe('a text file', () => {
     ['UTF-16', 'Mañana habrá café', 'utf-16le', true],
     ['UTF-16BE', 'Mañana habrá café', 'utf-16be', true],
     ['Windows-1252', 'Mañana habrá café', 'windows-1252', false],
+    [
+      'Windows-1252 after "BM"',
+      'BMW: mañana habrá café',
+      'windows-1252',
+      false,
+    ],
     ['Windows-1251', 'Привет, как дела?', 'windows-1251', false],
     ['EUC-JP', '駅まで歩いて行きましょう。', 'euc-jp', false],
   ])('is decoded from %s', async (_name, text, encoding, addBOM) => {
@@ -50,12 +56,16 @@ describe('a text file', () => {
     expect(await extractText(lines.join('\n'))).toBe(lines.join(' '));
   });
 
-  it.each(['GIFT SHOP', 'Write <b> for bold, or to <a.smith@example.org>'])(
-    'is not mistaken for another type: %s',
-    async text => {
-      expect(await extractText(text)).toBe(text);
-    },
-  );
+  it.each([
+    'GIFT SHOP',
+    'BMW service is due.',
+    'MZ motorcycles',
+    'OTTO Versand',
+    'ID3 tags',
+    'Write <b> for bold, or to <a.smith@example.org>',
+  ])('is not mistaken for another type: %s', async text => {
+    expect(await extractText(text)).toBe(text);
+  });
 
   it('loses its terminal colour codes', async () => {
     expect(await extractText('Estación: \u001b[32mabierta\u001b[0m')).toBe(
@@ -150,6 +160,14 @@ describe('unreadable_file', async () => {
     ],
     ['Word 2003 XML', createPartXml('wordDocument', '')],
     ['an image', image],
+    [
+      'a white bitmap',
+      Buffer.concat([
+        Buffer.from('BM'),
+        Buffer.alloc(52),
+        Buffer.alloc(30_000, 0xff),
+      ]),
+    ],
     [
       'binary data',
       Buffer.from(Array.from({ length: 512 }, (_, index) => index)),

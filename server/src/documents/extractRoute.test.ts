@@ -4,7 +4,7 @@ import { startServerProcess } from '../testing/startServerProcess';
 import { createLinesPage, createPdf } from './testing/createPdf';
 
 const server = await startServerProcess();
-afterAll(server.stop);
+afterAll(() => server.stop());
 
 function postFile(file: Buffer, contentType: string) {
   return fetch(`${server.url}/extract`, {

@@ -14,6 +14,7 @@ it.each([
     '\u202bta\u00adxi\u0000\u202c',
     'taxi',
   ],
+  ['replaces the bullet of a symbol font', '\uf0b7 Water', '• Water'],
   ['makes one line', ' one\u2028two\n three ', 'one two three'],
 ])('%s', (_name, paragraph, expectedLine) => {
   expect(formatParagraphs([paragraph])).toEqual([expectedLine]);

@@ -5,6 +5,8 @@ import { ServiceError } from '../ServiceError';
 const PRESENTATION_FORMS = /[\u2f00-\u2fd5\ufb00-\ufdff\ufe70-\ufefc]+/g;
 /** Controls other than whitespace, soft hyphens, bidi marks and BOMs. */
 const INVISIBLE_CHARACTERS = /(?!\s)\p{Cc}|[\u00ad\ufeff\p{Bidi_Control}]/gu;
+/** Word's bullets are private-use characters of a symbol font. */
+const SYMBOL_FONT_BULLET = /^\s*\p{Co}(?=\s)/u;
 /** Tabs separate fields and no-break spaces join words, so both are kept. */
 const COLLAPSIBLE_WHITESPACE = /[^\S\t\u00a0\u202f]+/g;
 
@@ -26,6 +28,7 @@ export function assertRawTextLength(rawText: string): void {
 function formatParagraph(paragraph: string): string {
   return paragraph
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(SYMBOL_FONT_BULLET, '•')
     .replace(PRESENTATION_FORMS, forms => forms.normalize('NFKC'))
     .normalize('NFC')
     .replace(COLLAPSIBLE_WHITESPACE, ' ')

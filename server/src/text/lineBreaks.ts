@@ -4,6 +4,10 @@ const LOWERCASE_START = /^["'(\p{Pi}]?\p{Ll}/u;
 const LIST_MARKER =
   /^(?:[•‣⁃▪■□●○◦➢✓・\p{Co}]|(?:[-–*·]|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)])\s)/u;
 
+/** A line of these scripts wraps between any two characters or unspaced words. */
+export const UNSPACED_SCRIPT =
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\uff01-\uff60]/u;
+
 export function endsSentence(line: string): boolean {
   return SENTENCE_END.test(line);
 }

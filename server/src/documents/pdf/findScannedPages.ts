@@ -4,8 +4,8 @@ import type { RunParser } from '../processes/ParserRunner';
 import { countCharacters, type PageLayout } from './parseLayout';
 import { listImages, type PdfImage } from './poppler';
 
-/** Scanner apps stamp their name or a page number on a scan as real text. */
-const MAX_STAMP_LENGTH = 60;
+/** Scanner apps, fax services and archives stamp a line or two of text on a scan. */
+const MAX_STAMP_LENGTH = 200;
 /** The share of a stamped page that images must cover for it to be a scan. */
 const MIN_SCAN_COVERAGE = 0.5;
 
@@ -17,35 +17,45 @@ function isScanned(page: PageLayout, images: readonly PdfImage[]): boolean {
   return imageArea > minCoverage * page.area;
 }
 
-/** A stamp is the same on each page but for its digits; slide titles are not. */
-function haveDifferentText(pages: readonly PageLayout[]): boolean {
-  const pageTexts = pages.map(({ lines }) =>
-    lines
-      .flat()
-      .map(word => word.text)
-      .join('')
-      .replace(/\P{L}/gu, ''),
+function getLetters({ lines }: PageLayout): string {
+  return lines
+    .flat()
+    .map(word => word.text)
+    .join('')
+    .replace(/\P{L}/gu, '');
+}
+
+/**
+ * A stamp repeats but for its digits, while the titles of slides and the
+ * captions of pictures differ. A single one may be the stamp of a first page.
+ */
+function removeCaptionedPages(pages: readonly PageLayout[]): PageLayout[] {
+  const texts = pages.map(getLetters);
+  const captions = texts.filter(
+    text => text !== '' && texts.indexOf(text) === texts.lastIndexOf(text),
   );
-  return new Set(pageTexts.filter(text => text !== '')).size > 1;
+  return pages.filter(
+    page => captions.length < 2 || !captions.includes(getLetters(page)),
+  );
 }
 
 /**
  * Saves a short PDF the start of `pdfimages`. The dictionary of an image object
- * is never compressed; an inline image has none, so a PDF without text passes.
+ * is never compressed; an inline image has none, so a page without text passes.
  */
 function mayContainImages(file: Buffer, pages: readonly PageLayout[]): boolean {
   return (
-    pages.every(page => page.lines.length === 0) ||
+    pages.some(page => page.lines.length === 0) ||
     /\/Subtype\s*\/Image/.test(file.toString('latin1'))
   );
 }
 
-/** Returns the numbers of the pages whose text has to be read by OCR. */
+/** Returns the pages whose text has to be read by OCR. */
 export async function findScannedPages(
   file: Buffer,
   pages: readonly PageLayout[],
   runParser: RunParser,
-): Promise<number[]> {
+): Promise<PageLayout[]> {
   const sparsePages = pages.filter(
     page => countCharacters(page) <= MAX_STAMP_LENGTH,
   );
@@ -53,12 +63,12 @@ export async function findScannedPages(
 
   const images = await listImages(runParser);
   const imagePages = sparsePages.filter(page => isScanned(page, images));
-  const pageNumbers = imagePages.map(page => page.pageNumber);
+  const scannedPages =
+    imagePages.length > MAX_SCANNED_PAGE_COUNT
+      ? removeCaptionedPages(imagePages)
+      : imagePages;
+  const pageNumbers = scannedPages.map(page => page.pageNumber);
   if (pageNumbers.length > MAX_SCANNED_PAGE_COUNT) {
-    const textPageCount = pages.length - sparsePages.length;
-    const areIllustrations =
-      imagePages.length < textPageCount || haveDifferentText(imagePages);
-    if (areIllustrations) return [];
     throw new ServiceError(
       'scan_too_long',
       `${pageNumbers.length} scanned pages exceed MAX_SCANNED_PAGE_COUNT (${MAX_SCANNED_PAGE_COUNT})`,
@@ -70,5 +80,5 @@ export async function findScannedPages(
     const message = `scanned image exceeds MAX_IMAGE_PIXELS (${MAX_IMAGE_PIXELS})`;
     throw new ServiceError('payload_too_large', message);
   }
-  return pageNumbers;
+  return scannedPages;
 }

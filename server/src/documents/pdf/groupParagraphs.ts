@@ -1,4 +1,8 @@
-import { continuesSentence, endsSentence, startsListItem } from '../lineBreaks';
+import {
+  continuesSentence,
+  endsSentence,
+  startsListItem,
+} from '../../text/lineBreaks';
 import type { TextLine } from './textLines';
 
 // A PDF stores lines, not paragraphs. Lengths below are multiples of the font

@@ -1,4 +1,4 @@
-import { UNSPACED_SCRIPT } from './textLines';
+import { UNSPACED_SCRIPT } from '../../text/lineBreaks';
 
 const WORDS = /[\p{L}\p{M}]+(?:-[\p{L}\p{M}]+)*/gu;
 const HYPHENATED_END = /(?<![\p{L}\p{M}])([\p{L}\p{M}]+)[-‐\u00ad]$/u;

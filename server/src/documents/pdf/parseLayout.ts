@@ -13,6 +13,8 @@ export interface PageLayout {
   lines: Word[][];
 }
 
+/** level page_num par_num block_num line_num word_num left top width height conf text */
+const ROW = /^(\d)(?:\t\d+){5}\t(\S+)\t(\S+)\t(\S+)\t(\S+)\t\S+\t([^\n]*)/gm;
 const PAGE_LEVEL = '1';
 const LINE_LEVEL = '4';
 const WORD_LEVEL = '5';
@@ -26,8 +28,9 @@ function rotateWord({ text, left, top, right, bottom }: Word): Word {
 function isUpright(lines: readonly Word[][]): boolean {
   let horizontalAdvance = 0;
   let verticalAdvance = 0;
-  for (const [first, ...rest] of lines) {
-    const last = rest.at(-1);
+  for (const words of lines) {
+    const first = words[0];
+    const last = words.at(-1);
     if (!first || !last) continue;
     horizontalAdvance += last.left - first.left;
     verticalAdvance += last.top - first.top;
@@ -45,27 +48,26 @@ function rotateUpright(lines: Word[][]): Word[][] {
   return rotated;
 }
 
-function parseRow(fields: readonly string[]): Word {
-  // level page_num par_num block_num line_num word_num left top width height conf text
-  const left = Number(fields[6]);
-  const top = Number(fields[7]);
-  const right = left + Number(fields[8]);
-  const bottom = top + Number(fields[9]);
-  return { text: fields.slice(11).join(' '), left, top, right, bottom };
+function parseRow(row: RegExpMatchArray): Word {
+  const left = Number(row[2]);
+  const top = Number(row[3]);
+  const right = left + Number(row[4]);
+  const bottom = top + Number(row[5]);
+  return { text: row[6] ?? '', left, top, right, bottom };
 }
 
 /** Parses the output of `pdftotext -tsv`. */
 export function parseLayout(tsv: string): PageLayout[] {
   const pages: PageLayout[] = [];
-  for (const row of tsv.split('\n')) {
-    const fields = row.split('\t');
+  for (const row of tsv.matchAll(ROW)) {
+    const level = row[1];
     const lines = pages.at(-1)?.lines;
-    if (fields[0] === WORD_LEVEL) {
-      lines?.at(-1)?.push(parseRow(fields));
-    } else if (fields[0] === LINE_LEVEL) {
+    if (level === WORD_LEVEL) {
+      lines?.at(-1)?.push(parseRow(row));
+    } else if (level === LINE_LEVEL) {
       lines?.push([]);
-    } else if (fields[0] === PAGE_LEVEL) {
-      const { right, bottom } = parseRow(fields);
+    } else if (level === PAGE_LEVEL) {
+      const { right, bottom } = parseRow(row);
       pages.push({
         pageNumber: pages.length + 1,
         area: right * bottom,

@@ -16,6 +16,7 @@ const PARAGRAPHS = [
 ];
 
 const { extractText, ocrRequests } = await createExtractor();
+const fullPageExtractor = await createExtractor(PARAGRAPHS[0]);
 const scan = await sharp({
   create: { width: 210, height: 297, channels: 3, background: 'white' },
 })
@@ -159,9 +160,19 @@ describe('a scan', () => {
     ]);
   });
 
-  it("is recognized under a scanner app's stamp", async () => {
-    const stampedPage = createCaptionedScan('Scanned with a phone');
-    expect(await extractParagraphs(stampedPage)).toEqual(['Scanned text']);
+  it.each([
+    'Scanned with a phone',
+    'This copy was downloaded from the city archive on 4 May. All use is subject to its terms and conditions.',
+  ])('is recognized under the stamp "%s"', async stamp => {
+    const file = await createPdf([createCaptionedScan(stamp)]);
+    expect(await fullPageExtractor.extractText(file)).toBe(PARAGRAPHS[0]);
+  });
+
+  it('keeps the title of a cover where OCR finds less', async () => {
+    const title = 'A walking guide to Vienna';
+    expect(await extractParagraphs(createCaptionedScan(title))).toEqual([
+      title,
+    ]);
   });
 
   it('of three pages is refused', async () => {
@@ -170,13 +181,26 @@ describe('a scan', () => {
     ).rejects.toMatchObject({ code: 'scan_too_long' });
   });
 
-  it('is not seen in three pictures among more pages of text', async () => {
+  it('of three pages is refused among more pages of text', async () => {
     const textPages = Array(4).fill(createProsePage(PARAGRAPHS));
-    const paragraphs = await extractParagraphs(
-      ...textPages,
-      ...Array(3).fill(scannedPage),
-    );
-    expect(paragraphs).toEqual(Array(4).fill(PARAGRAPHS).flat());
+    await expect(
+      extractParagraphs(...textPages, ...Array(3).fill(scannedPage)),
+    ).rejects.toMatchObject({ code: 'scan_too_long' });
+  });
+
+  it('of three pages is refused if only the first has a stamp', async () => {
+    await expect(
+      extractParagraphs(createCaptionedScan('Copy'), scannedPage, scannedPage),
+    ).rejects.toMatchObject({ code: 'scan_too_long' });
+  });
+
+  it('is read among slides', async () => {
+    const slides = ['Spring', 'Summer'].map(createCaptionedScan);
+    expect(await extractParagraphs(...slides, scannedPage)).toEqual([
+      'Spring',
+      'Summer',
+      'Scanned text',
+    ]);
   });
 
   it('is not seen in slides with a picture behind their titles', async () => {

@@ -19,13 +19,16 @@ function readTextPages(pages: readonly PageLayout[]): string[] {
   return joinLines(groupParagraphs(pages.map(listTextLines)));
 }
 
+/** OCR can miss the title on a cover, so the page's own text counts if it is longer. */
 async function readScannedPage(
-  pageNumber: number,
+  page: PageLayout,
   { runParser, ocr, signal }: PdfContext,
 ): Promise<string[]> {
-  const image = await renderPage(runParser, pageNumber);
+  const image = await renderPage(runParser, page.pageNumber);
   const { text } = await ocr.recognizeText(image, AUTO_DETECT, signal);
-  return text.split('\n');
+  return text.length < countCharacters(page)
+    ? readTextPages([page])
+    : text.split('\n');
 }
 
 export async function readPdf(
@@ -43,12 +46,12 @@ export async function readPdf(
   // Scanned pages, and the runs of text pages between them, in page order.
   const sections: (string[] | Promise<string[]>)[] = [];
   let pageIndex = 0;
-  for (const pageNumber of scannedPages) {
+  for (const page of scannedPages) {
     sections.push(
-      readTextPages(pages.slice(pageIndex, pageNumber - 1)),
-      readScannedPage(pageNumber, context),
+      readTextPages(pages.slice(pageIndex, page.pageNumber - 1)),
+      readScannedPage(page, context),
     );
-    pageIndex = pageNumber;
+    pageIndex = page.pageNumber;
   }
   sections.push(readTextPages(pages.slice(pageIndex)));
   return (await Promise.all(sections)).flat();

@@ -1,3 +1,4 @@
+import { UNSPACED_SCRIPT } from '../../text/lineBreaks';
 import {
   type Box,
   getEnclosingBox,
@@ -18,9 +19,6 @@ export interface TextLine extends Box {
   firstWordWidth: number;
 }
 
-/** A line of these scripts wraps between any two characters or unspaced words. */
-export const UNSPACED_SCRIPT =
-  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\uff01-\uff60]/u;
 const UNSPACED_WORD_WIDTH_EM = 3;
 const MIN_PAGE_NUMBER_PITCH_EM = 2;
 
@@ -67,15 +65,21 @@ function createTextLine(fragments: Word[], isMirrored: boolean): TextLine[] {
   ];
 }
 
-/** Poppler splits a line at a wide space: after a bullet, or in justified text. */
+/**
+ * Poppler splits a line at a wide space (after a bullet, or in justified text),
+ * and at a combining mark that is drawn back over earlier letters.
+ */
 function mergeSplitLines(lines: readonly Word[][]): Word[][] {
   const rows: (Box & { words: Word[] })[][] = [];
   for (const words of lines) {
     const segment = { ...getEnclosingBox(words), words };
     const row = rows.at(-1);
     const previousSegment = row?.at(-1);
-    if (previousSegment && isSameLine(previousSegment, segment))
-      row?.push(segment);
+    const continuesLine =
+      previousSegment &&
+      (isSameLine(previousSegment, segment) ||
+        /^\p{M}/u.test(words[0]?.text ?? ''));
+    if (continuesLine) row?.push(segment);
     else rows.push([segment]);
   }
   return rows.map(segments =>

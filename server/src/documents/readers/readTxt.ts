@@ -4,8 +4,8 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { computedMIMEType } from 'whatwg-mimetype';
 import { ServiceError } from '../../ServiceError';
+import { continuesSentence } from '../../text/lineBreaks';
 import { assertRawTextLength } from '../formatParagraphs';
-import { continuesSentence } from '../lineBreaks';
 
 /** The encodings that jschardet and iconv-lite name differently. */
 const ICONV_NAME_BY_ENCODING = new Map([
@@ -23,8 +23,19 @@ const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 const MIN_WRAPPED_LINE_LENGTH = 50;
 const MAX_WRAPPED_LINE_LENGTH = 100;
 
+/**
+ * Both libraries trust file signatures that are also words: "BMW" is a bitmap
+ * and "OTTO" a font. After an indent, they judge the content as a whole. Four
+ * bytes keep the code units of UTF-16 and UTF-32 aligned.
+ */
+function indentLeadingWord(content: Buffer): Buffer {
+  return /^[A-Za-z]{2}/.test(content.toString('latin1', 0, 2))
+    ? Buffer.concat([Buffer.from('    '), content])
+    : content;
+}
+
 function decodeText(file: Buffer): string {
-  const { encoding } = chardet.detect(file, {
+  const { encoding } = chardet.detect(indentLeadingWord(file), {
     compatNames: false,
     encodingEra: chardet.EncodingEra.MODERN_WEB,
   });
@@ -38,7 +49,7 @@ function decodeText(file: Buffer): string {
 async function assertPlainText(text: string): Promise<void> {
   for (const section of text.trim().split(/\n\r?\n/, SNIFFED_SECTION_COUNT)) {
     const bytes = Buffer.from(section);
-    const { subtype } = computedMIMEType(bytes);
+    const { subtype } = computedMIMEType(indentLeadingWord(bytes));
     const isRtf = (await fileTypeFromBuffer(bytes))?.ext === 'rtf';
     if (isRtf || NON_TEXT_SUBTYPES.includes(subtype)) {
       throw new ServiceError('unreadable_file', 'content is not plain text');

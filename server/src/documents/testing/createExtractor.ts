@@ -8,13 +8,13 @@ interface OcrRequest {
 }
 
 /** The real document service, with an OCR engine that records one test's requests. */
-export async function createExtractor() {
+export async function createExtractor(recognizedText = 'Scanned text') {
   const ocrRequests: OcrRequest[] = [];
   const ocr: OcrService = {
     engineStatuses: [],
     async recognizeText(image, language) {
       ocrRequests.push({ image, language });
-      return { text: 'Scanned text', blocks: [], width: 1, height: 1 };
+      return { text: recognizedText, blocks: [], width: 1, height: 1 };
     },
     close: async () => {},
   };
