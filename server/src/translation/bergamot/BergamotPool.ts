@@ -1,8 +1,8 @@
 import { Piscina } from 'piscina';
 import { resolveWorkerPath } from '../../paths';
 import { ServiceError } from '../../ServiceError';
-import type { BergamotTask } from './bergamot.worker';
 import { isLooping } from '../chunking/isLooping';
+import type { BergamotTask } from './bergamot.worker';
 import type { ModelFiles } from './modelFiles';
 
 /** Covers starting a worker, loading a model and translating one chunk. */

@@ -1,9 +1,6 @@
 import type { ServerConfig } from '../../config';
 import { ServiceError } from '../../ServiceError';
 import type { EngineStatus } from '../../services';
-import { PIVOT_LANGUAGE } from '../routing';
-import type { LanguagePair, TranslationEngine } from '../TranslationEngine';
-import { BergamotPool } from './BergamotPool';
 import {
   assembleLines,
   groupIntoChunks,
@@ -11,6 +8,9 @@ import {
 } from '../chunking/chunks';
 import { ChunkScheduler } from '../chunking/ChunkScheduler';
 import { splitIntoSentences, splitLongSentence } from '../chunking/sentences';
+import { PIVOT_LANGUAGE } from '../routing';
+import type { LanguagePair, TranslationEngine } from '../TranslationEngine';
+import { BergamotPool } from './BergamotPool';
 import {
   findInstalledModels,
   formatDirection,
