@@ -3,12 +3,11 @@ import {
   endsSentence,
   startsListItem,
 } from '../../text/lineBreaks';
-import type { TextLine } from './textLines';
+import { hasSameFontHeight, type TextLine } from './textLines';
 
 // A PDF stores lines, not paragraphs. Lengths below are multiples of the font
 // height (em), so they hold for any page and type size.
 
-const MAX_FONT_HEIGHT_RATIO = 1.2;
 /** Double spacing stays under this. */
 const MAX_LINE_PITCH_EM = 2.8;
 const MAX_PITCH_RATIO = 1.25;
@@ -27,11 +26,6 @@ interface LinePair {
   /** The lines around `line` in its column and font size, itself included. */
   column: TextLine[];
   isSameColumn: boolean;
-}
-
-function hasSameFontHeight(first: TextLine, second: TextLine): boolean {
-  const ratio = first.fontHeight / second.fontHeight;
-  return Math.max(ratio, 1 / ratio) <= MAX_FONT_HEIGHT_RATIO;
 }
 
 function overlapsHorizontally(first: TextLine, second: TextLine): boolean {

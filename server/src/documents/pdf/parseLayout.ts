@@ -67,10 +67,11 @@ export function parseLayout(tsv: string): PageLayout[] {
     } else if (level === LINE_LEVEL) {
       lines?.push([]);
     } else if (level === PAGE_LEVEL) {
-      const { right, bottom } = parseRow(row);
+      // Poppler leaves the position of the previous row in a page's row.
+      const { left, top, right, bottom } = parseRow(row);
       pages.push({
         pageNumber: pages.length + 1,
-        area: right * bottom,
+        area: (right - left) * (bottom - top),
         lines: [],
       });
     }

@@ -98,6 +98,57 @@ describe('wrapped lines', () => {
   );
 });
 
+describe('the margins of a page', () => {
+  function createFramedPage(
+    header: string,
+    body: string,
+    footer = '',
+  ): PdfPage {
+    return document => {
+      document.text(header, 56, 20).text(body, 56, 56).text(footer, 300, 760);
+    };
+  }
+
+  it('give a running header once, after the body', async () => {
+    const start =
+      'Passengers for Prague and Berlin change trains in Munich, where the';
+    expect(
+      await extractParagraphs(
+        createFramedPage('Night trains', start),
+        createFramedPage('Night trains', 'staff join.'),
+      ),
+    ).toEqual([`${start} staff join.`, 'Night trains']);
+  });
+
+  it('hold a small header that is close to the body', async () => {
+    const createPage =
+      (body: string): PdfPage =>
+      document =>
+        document.text(body, 56, 30).fontSize(7).text('Night trains', 56, 20);
+    expect(
+      await extractParagraphs(createPage('Vienna'), createPage('Prague')),
+    ).toEqual(['Vienna', 'Prague', 'Night trains']);
+  });
+
+  it('keep headings that differ in their position', async () => {
+    expect(
+      await extractParagraphs(
+        createFramedPage('Day 1', 'Vienna'),
+        createFramedPage('Day 2', 'Prague'),
+      ),
+    ).toEqual(['Day 1', 'Vienna', 'Day 2', 'Prague']);
+  });
+
+  it.each(['- 1 -', '1/3', 'Page 1 of 3'])(
+    'lose the page number "%s"',
+    async footer => {
+      expect(
+        await extractParagraphs(createFramedPage('', 'Vienna', footer)),
+      ).toEqual(['Vienna']);
+    },
+  );
+});
+
 describe('separate lines', () => {
   it.each([
     [
@@ -166,6 +217,14 @@ describe('a scan', () => {
   ])('is recognized under the stamp "%s"', async stamp => {
     const file = await createPdf([createCaptionedScan(stamp)]);
     expect(await fullPageExtractor.extractText(file)).toBe(PARAGRAPHS[0]);
+  });
+
+  it('is recognized under a stamp after a full page of text', async () => {
+    const textPage: PdfPage = document => document.text('End', 500, 760);
+    const file = await createPdf([textPage, createCaptionedScan('Copy')]);
+    expect(await fullPageExtractor.extractText(file)).toBe(
+      `End\n${PARAGRAPHS[0]}`,
+    );
   });
 
   it('keeps the title of a cover where OCR finds less', async () => {

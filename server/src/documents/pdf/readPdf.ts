@@ -7,7 +7,8 @@ import { groupParagraphs } from './groupParagraphs';
 import { joinLines } from './joinLines';
 import { countCharacters, type PageLayout, parseLayout } from './parseLayout';
 import { readLayout, renderPage } from './poppler';
-import { listTextLines } from './textLines';
+import { separateMargins } from './separateMargins';
+import { listTextLines, type TextLine } from './textLines';
 
 export interface PdfContext {
   runParser: RunParser;
@@ -15,8 +16,8 @@ export interface PdfContext {
   signal: AbortSignal;
 }
 
-function readTextPages(pages: readonly PageLayout[]): string[] {
-  return joinLines(groupParagraphs(pages.map(listTextLines)));
+function readTextPages(pages: readonly TextLine[][]): string[] {
+  return joinLines(groupParagraphs(pages));
 }
 
 /** OCR can miss the title on a cover, so the page's own text counts if it is longer. */
@@ -27,7 +28,7 @@ async function readScannedPage(
   const image = await renderPage(runParser, page.pageNumber);
   const { text } = await ocr.recognizeText(image, AUTO_DETECT, signal);
   return text.length < countCharacters(page)
-    ? readTextPages([page])
+    ? readTextPages([listTextLines(page)])
     : text.split('\n');
 }
 
@@ -43,16 +44,17 @@ export async function readPdf(
   if (characterCount > MAX_DOCUMENT_TEXT_LENGTH) throw createTextTooLongError();
 
   const scannedPages = await findScannedPages(file, pages, context.runParser);
+  const { bodies, marginTexts } = separateMargins(pages.map(listTextLines));
   // Scanned pages, and the runs of text pages between them, in page order.
   const sections: (string[] | Promise<string[]>)[] = [];
   let pageIndex = 0;
   for (const page of scannedPages) {
     sections.push(
-      readTextPages(pages.slice(pageIndex, page.pageNumber - 1)),
+      readTextPages(bodies.slice(pageIndex, page.pageNumber - 1)),
       readScannedPage(page, context),
     );
     pageIndex = page.pageNumber;
   }
-  sections.push(readTextPages(pages.slice(pageIndex)));
+  sections.push(readTextPages(bodies.slice(pageIndex)), marginTexts);
   return (await Promise.all(sections)).flat();
 }

@@ -20,7 +20,12 @@ export interface TextLine extends Box {
 }
 
 const UNSPACED_WORD_WIDTH_EM = 3;
-const MIN_PAGE_NUMBER_PITCH_EM = 2;
+const MAX_FONT_HEIGHT_RATIO = 1.2;
+
+export function hasSameFontHeight(first: TextLine, second: TextLine): boolean {
+  const ratio = first.fontHeight / second.fontHeight;
+  return Math.max(ratio, 1 / ratio) <= MAX_FONT_HEIGHT_RATIO;
+}
 
 function mergeAdjacentWords(fragments: readonly Word[]): Word[] {
   const words: Word[] = [];
@@ -89,31 +94,11 @@ function mergeSplitLines(lines: readonly Word[][]): Word[][] {
   );
 }
 
-/** Finds `pageNumber` on a line of its own, apart from the text above or below. */
-function findPageNumberLine(
-  lines: readonly TextLine[],
-  pageNumber: number,
-): TextLine | undefined {
-  const topDown = lines.toSorted((first, second) => first.top - second.top);
-  const [outermostLine] =
-    [topDown, topDown.toReversed()].find(
-      ([line, neighbor]) =>
-        line?.text === `${pageNumber}` &&
-        neighbor &&
-        Math.abs(line.top - neighbor.top) >
-          MIN_PAGE_NUMBER_PITCH_EM * line.fontHeight,
-    ) ?? [];
-  return outermostLine;
-}
-
-/** Lists the lines of a page, without its page number. */
-export function listTextLines({ lines, pageNumber }: PageLayout): TextLine[] {
+export function listTextLines({ lines }: PageLayout): TextLine[] {
   const isMirrored = isMostlyRightToLeft(
     lines.flatMap(words => words.map(word => word.text)).join(''),
   );
-  const textLines = mergeSplitLines(lines).flatMap(words =>
+  return mergeSplitLines(lines).flatMap(words =>
     createTextLine(words, isMirrored),
   );
-  const pageNumberLine = findPageNumberLine(textLines, pageNumber);
-  return textLines.filter(line => line !== pageNumberLine);
 }
