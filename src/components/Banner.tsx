@@ -5,6 +5,7 @@ import {
   MIN_TARGET_SIZE,
   radii,
   spacing,
+  useIsCompactScreen,
   useTheme,
 } from '@/theme';
 import { AppText } from './AppText';
@@ -26,16 +27,25 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompactScreen();
   useAnnouncement(message);
   return (
     <View style={styles.banner}>
       {BannerIcon && <BannerIcon size={22} color={colors.textInverse} />}
-      <AppText color="textInverse" style={styles.message}>
+      <AppText
+        variant={isCompact ? 'caption' : 'body'}
+        color="textInverse"
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="button" color="accentInverse" isCentered>
+          <AppText
+            variant={isCompact ? 'buttonSmall' : 'button'}
+            color="accentInverse"
+            isCentered
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -13,6 +13,8 @@ import { IconButton } from './IconButton';
 import { ArrowsLeftRightIcon, CaretDownIcon } from './icons';
 import { Touchable } from './Touchable';
 
+const LONG_NAME_LENGTH = 9;
+
 interface LanguageButtonProps {
   side: 'from' | 'to';
   name: string;
@@ -37,7 +39,7 @@ export function LanguageButton({
       style={[styles.button, style]}
     >
       <AppText
-        variant={name.length > 12 ? 'buttonSmall' : 'button'}
+        variant={name.length > LONG_NAME_LENGTH ? 'buttonSmall' : 'button'}
         isCentered
         maxFontSizeMultiplier={1.4}
         style={styles.name}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactScreen } from '@/theme';
 import { AppText } from './AppText';
 import { type Action, Button } from './Button';
 import { Card } from './Card';
@@ -25,22 +25,28 @@ export function NoticeView({
   actions = [],
   children,
 }: Notice & { children?: ReactNode }): ReactElement {
+  const isCompact = useIsCompactScreen();
+  const gap = isCompact ? spacing.xs : spacing.lg;
   useAnnouncement(title);
   return (
     <ScrollView
       contentContainerStyle={styles.page}
       keyboardShouldPersistTaps="handled"
     >
-      <IconTile icon={icon} size="large" />
+      <IconTile icon={icon} size={isCompact ? 'medium' : 'large'} />
       <AppText
-        variant="headline"
+        variant={isCompact ? 'title' : 'headline'}
         role="heading"
         isCentered
-        style={styles.title}
+        style={[styles.title, { marginTop: gap }]}
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered style={styles.message}>
+      <AppText
+        color="textSecondary"
+        isCentered
+        style={[styles.message, { marginBottom: gap }]}
+      >
         {message}
       </AppText>
       {actions.map((action, index) => (
@@ -94,10 +100,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.sm,
   },
-  title: { marginTop: spacing.lg, maxWidth: '100%' },
-  message: { maxWidth: 320, marginBottom: spacing.lg },
+  title: { maxWidth: '100%' },
+  message: { maxWidth: 320 },
   card: { gap: spacing.lg },
   cardRow: { flexDirection: 'row', gap: spacing.md },
   cardText: { flex: 1, gap: spacing.xs },

@@ -33,7 +33,7 @@ export function UserTextInput({
       {...inputProps}
       style={[
         styles.input,
-        getUserTextStyle(size, language),
+        getUserTextStyle(size, value ? language : theme.language),
         { color: theme.colors.text, direction, writingDirection: direction },
         style,
       ]}

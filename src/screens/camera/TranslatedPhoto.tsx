@@ -84,6 +84,12 @@ export function TranslatedPhoto({
 
   return (
     <Card style={[styles.card, { height }]}>
+      <Image
+        aria-hidden
+        source={{ uri: photo.uri }}
+        blurRadius={24}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
       <View
         accessible
         role="img"
@@ -122,6 +128,7 @@ export function TranslatedPhoto({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  backdrop: { opacity: 0.5 },
   overlaySwitch: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
   photo: { alignSelf: 'center', overflow: 'hidden' },
 });

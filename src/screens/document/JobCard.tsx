@@ -45,18 +45,20 @@ function Step({ label, state, detail }: StepProps): ReactElement {
   return (
     <View style={styles.row}>
       {icons[state]}
-      <AppText
-        variant="bodyStrong"
-        color={state === 'waiting' ? 'textSecondary' : 'text'}
-        style={styles.fill}
-      >
-        {label}
-      </AppText>
-      {detail && (
-        <AppText variant="caption" color="textSecondary" style={styles.detail}>
-          {detail}
+      <View style={styles.stepTexts}>
+        {' '}
+        <AppText
+          variant="bodyStrong"
+          color={state === 'waiting' ? 'textSecondary' : 'text'}
+        >
+          {label}
         </AppText>
-      )}
+        {detail && (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </View>{' '}
     </View>
   );
 }
@@ -133,7 +135,14 @@ const useStyles = defineStyles(colors => ({
   card: { gap: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  detail: { maxWidth: '40%' },
+  stepTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   spinner: { width: STEP_ICON_SIZE, height: STEP_ICON_SIZE },
   track: {
     height: spacing.sm,

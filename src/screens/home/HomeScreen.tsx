@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TabHeader } from '@/components/Header';
 import { useWrittenLanguages } from '@/hooks/useLanguageSelection';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactScreen } from '@/theme';
 import { LanguageToolbar } from '../shared/LanguageToolbar';
 import { ScrollContent } from '../shared/layout';
 import { Screen } from '../shared/Screen';
@@ -16,11 +16,10 @@ import { RecentTranslations } from './RecentTranslations';
 import { ShortcutTiles } from './ShortcutTiles';
 import { useHomeTranslation } from './useHomeTranslation';
 
-/** A shorter screen has the tiles above the recent translations. */
-const MIN_HEIGHT_FOR_BOTTOM_TILES = 800;
 /** The status bar, the language bar, the card's own rows and one result line. */
 const HEIGHT_AROUND_INPUT = 340;
-const INPUT_HEIGHTS = { oneLine: 32, empty: 76, maximum: 156 };
+const INPUT_HEIGHTS = { oneLine: 32, empty: 76 };
+const MAX_INPUT_HEIGHT_FRACTION = 0.185;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,17 +27,17 @@ export function HomeScreen(): ReactElement {
   const home = useHomeTranslation(selection.pair);
   const { translation, detectedLang, historyLink } = home.textTranslation;
   const { height, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactScreen();
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
   );
 
   const isKeyboardOpen = keyboardHeight > 0;
-  const areTilesAtBottom = height / fontScale >= MIN_HEIGHT_FOR_BOTTOM_TILES;
   const tiles = !isKeyboardOpen && <ShortcutTiles />;
   const maxInputHeight = Math.max(
     INPUT_HEIGHTS.oneLine * fontScale,
     Math.min(
-      INPUT_HEIGHTS.maximum,
+      height * MAX_INPUT_HEIGHT_FRACTION,
       height - keyboardHeight - HEIGHT_AROUND_INPUT,
     ),
   );
@@ -81,14 +80,14 @@ export function HomeScreen(): ReactElement {
           isTyping={!home.isSubmitted}
         />
         {translation && <DefinitionLink translation={translation} />}
-        {!areTilesAtBottom && tiles}
+        {isCompact && tiles}
         {isEmpty && (
           <RecentTranslations
             pair={selection.pair}
             onSelectPhrase={home.submitText}
           />
         )}
-        {areTilesAtBottom && <View style={styles.bottom}>{tiles}</View>}
+        {!isCompact && <View style={styles.bottom}>{tiles}</View>}
       </ScrollContent>
     </Screen>
   );

@@ -13,11 +13,26 @@ import { useIsOnline } from '@/hooks/useAppStatus';
 import { useFeedback } from '@/hooks/useFeedback';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useAppRuntime } from '@/services/AppRuntime';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactScreen } from '@/theme';
 import { useSourceLabel } from '../shared/SourceCard';
 import type { HomeTranslation } from './useHomeTranslation';
 
 const LONG_TEXT_LENGTH = 120;
+
+function PasteButton({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const props = {
+    label: t('actions.paste'),
+    icon: ClipboardIcon,
+    variant: 'secondary',
+    onPress,
+  } as const;
+  return useIsCompactScreen() ? (
+    <IconButton {...props} />
+  ) : (
+    <Button {...props} size="small" />
+  );
+}
 
 interface InputCardProps {
   home: HomeTranslation;
@@ -73,13 +88,7 @@ export function InputCard({
       />
       <View style={styles.footer}>
         {isBlank ? (
-          <Button
-            label={t('actions.paste')}
-            icon={ClipboardIcon}
-            variant="secondary"
-            size="small"
-            onPress={pasteText}
-          />
+          <PasteButton onPress={pasteText} />
         ) : (
           <SpeakIconButton
             label={t('actions.speakOriginal')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { MicrophoneIcon, StopIcon } from '@/components/icons';
 import { Touchable } from '@/components/Touchable';
 import { usePulse } from '@/components/usePulse';
@@ -22,6 +23,8 @@ function Halo(): ReactElement {
 interface MicrophoneButtonProps {
   label: string;
   isRecording: boolean;
+  /** Leaves the height of the screen to a result. */
+  isCompact: boolean;
   isDisabled: boolean;
   onPress(): void;
 }
@@ -29,10 +32,21 @@ interface MicrophoneButtonProps {
 export function MicrophoneButton({
   label,
   isRecording,
+  isCompact,
   ...touchableProps
 }: MicrophoneButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  if (isCompact) {
+    return (
+      <Button
+        {...touchableProps}
+        label={label}
+        icon={MicrophoneIcon}
+        size="large"
+      />
+    );
+  }
   const ButtonIcon = isRecording ? StopIcon : MicrophoneIcon;
   return (
     <Touchable {...touchableProps} style={styles.control}>

@@ -109,6 +109,7 @@ export function VoiceScreen(): ReactElement {
           <MicrophoneButton
             label={buttonLabels[status]}
             isRecording={isRecording}
+            isCompact={status === 'idle' && Boolean(text || voiceInput.error)}
             isDisabled={!isRecording && (status === 'finishing' || !isOnline)}
             onPress={toggleRecording}
           />
