@@ -5,10 +5,10 @@ import { I18nManager } from 'react-native';
 
 const DIRECTION_KEY = 'browser-layout-direction';
 
-/** On a phone, a text field grows with its text and has no focus outline. */
+/** On a phone, a text field grows with its text, and focus draws no outline. */
 const PHONE_LIKE_CSS = `
   textarea { field-sizing: content; }
-  input, textarea { outline: none; }
+  input, textarea, [tabindex="-1"] { outline: none; }
   * { scrollbar-width: none; }
 `;
 

@@ -27,8 +27,8 @@ export const HOME_SCENES = defineScenes(
     {
       name: 'recents',
       history: HISTORY,
-      steps: undefined,
-      shows: app => app.getText('Onion soup'),
+      steps: app => app.getText('Onion soup').scrollIntoViewIfNeeded(),
+      shows: app => app.getMessage('home.recent'),
     },
     {
       name: 'loading',

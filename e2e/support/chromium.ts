@@ -1,6 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import type { LaunchOptions } from '@playwright/test';
-import { CAMERA_INPUT_PATH, MICROPHONE_INPUT_PATH } from './paths';
+import {
+  CAMERA_INPUT_PATH,
+  FONTCONFIG_PATH,
+  MICROPHONE_INPUT_PATH,
+} from './paths';
 
 export const PERMISSIONS = ['camera', 'microphone'];
 
@@ -14,6 +18,7 @@ function findChromium(): string {
 
 export const LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+  env: { ...process.env, FONTCONFIG_FILE: FONTCONFIG_PATH },
   args: [
     '--disable-background-networking',
     '--disable-component-update',

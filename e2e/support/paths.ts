@@ -6,6 +6,7 @@ function resolveFromRoot(relativePath: string): string {
 
 export const DEV_DIRECTORY = resolveFromRoot('dev');
 export const EXPORT_DIRECTORY = resolveFromRoot('dev/dist');
+export const FONTCONFIG_PATH = resolveFromRoot('e2e/support/fonts.conf');
 export const I18N_DIRECTORY = resolveFromRoot('src/i18n');
 export const SCREENSHOTS_DIRECTORY = resolveFromRoot('screenshots');
 
