@@ -25,6 +25,12 @@ function importBackup(app: App, version: number, entries: unknown) {
 export const EXPORT_SCENES = defineScenes('export', { path: '/backup' }, [
   { name: 'list', shows: app => app.getMessage('backup.note') },
   {
+    name: 'file-ready-dialog',
+    history: HISTORY,
+    steps: app => app.press('backup.exportAll'),
+    shows: app => app.getMessage('backup.fileReady'),
+  },
+  {
     name: 'nothing-toast',
     isVariation: true,
     steps: app => app.press('backup.exportAll'),

@@ -6,11 +6,8 @@ import type { StringKey, Strings, StringValues } from './strings';
 
 export interface FileContent {
   name: string;
-  buffer: Buffer;
-}
-
-export interface PickedFile extends FileContent {
   mimeType: string;
+  buffer: Buffer;
 }
 
 type TabName = 'translate' | 'history' | 'dictionary' | 'phrasebook';
@@ -80,7 +77,7 @@ export class App {
     await this.getByRole('tab', `tabs.${name}`).click();
   }
 
-  async pickFile(key: StringKey, file: PickedFile): Promise<void> {
+  async pickFile(key: StringKey, file: FileContent): Promise<void> {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.press(key),
@@ -94,7 +91,8 @@ export class App {
       this.press(key),
     ]);
     const buffer = await readFile(await download.path());
-    return { name: download.suggestedFilename(), buffer };
+    const name = download.suggestedFilename();
+    return { name, mimeType: 'application/octet-stream', buffer };
   }
 
   async setOffline(isOffline: boolean): Promise<void> {

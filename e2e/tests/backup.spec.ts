@@ -1,7 +1,13 @@
 import Papa from 'papaparse';
 import { ENTRIES, HISTORY } from '../samples/history';
-import type { FileContent } from '../support/App';
+import type { App, FileContent } from '../support/App';
+import type { StringKey } from '../support/strings';
 import { expect, test } from '../support/test';
+
+async function exportFile(app: App, key: StringKey): Promise<FileContent> {
+  await app.press(key);
+  return app.saveFile('actions.saveToFolder');
+}
 
 /** The source and result columns. */
 function readCsvTexts({ buffer }: FileContent): string[][] {
@@ -17,7 +23,7 @@ test('exports every entry as CSV', async ({ app }) => {
   const history = [ENTRIES.camera, ENTRIES.text, ENTRIES.incoming];
   await app.launch('/backup', { history });
 
-  const file = await app.saveFile('backup.exportAll');
+  const file = await exportFile(app, 'backup.exportAll');
 
   expect(file.name).toMatch(/\.csv$/);
   expect(readCsvTexts(file)).toEqual(
@@ -28,14 +34,14 @@ test('exports every entry as CSV', async ({ app }) => {
 test('exports only the starred entries as CSV', async ({ app }) => {
   await app.launch('/backup', { history: [ENTRIES.camera, ENTRIES.text] });
 
-  const file = await app.saveFile('backup.exportStarred');
+  const file = await exportFile(app, 'backup.exportStarred');
 
   expect(readCsvTexts(file)).toEqual([['Soupe à l’oignon', 'Onion soup']]);
 });
 
 test('restores a saved backup on a fresh install', async ({ app, page }) => {
   await app.launch('/backup', { history: HISTORY });
-  const backup = await app.saveFile('backup.exportBackup');
+  const backup = await exportFile(app, 'backup.exportBackup');
   await page.evaluate(() => localStorage.clear());
   await page.reload();
 
@@ -43,13 +49,13 @@ test('restores a saved backup on a fresh install', async ({ app, page }) => {
 
   await expect(app.getText('7 translations imported')).toBeVisible();
   await page.reload();
-  const restored = readBackup(await app.saveFile('backup.exportBackup'));
+  const restored = readBackup(await exportFile(app, 'backup.exportBackup'));
   expect(restored.entries).toEqual(HISTORY);
 });
 
 test('imports nothing that the history already has', async ({ app }) => {
   await app.launch('/backup', { history: HISTORY });
-  const backup = await app.saveFile('backup.exportBackup');
+  const backup = await exportFile(app, 'backup.exportBackup');
 
   await app.pickFile('backup.importBackup', backup);
 
