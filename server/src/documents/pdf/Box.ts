@@ -17,12 +17,19 @@ export function getHeight({ top, bottom }: Box): number {
 }
 
 export function getEnclosingBox(boxes: readonly Box[]): Box {
-  return {
-    left: Math.min(...boxes.map(box => box.left)),
-    top: Math.min(...boxes.map(box => box.top)),
-    right: Math.max(...boxes.map(box => box.right)),
-    bottom: Math.max(...boxes.map(box => box.bottom)),
+  const enclosing = {
+    left: Infinity,
+    top: Infinity,
+    right: -Infinity,
+    bottom: -Infinity,
   };
+  for (const { left, top, right, bottom } of boxes) {
+    enclosing.left = Math.min(enclosing.left, left);
+    enclosing.top = Math.min(enclosing.top, top);
+    enclosing.right = Math.max(enclosing.right, right);
+    enclosing.bottom = Math.max(enclosing.bottom, bottom);
+  }
+  return enclosing;
 }
 
 /** Measures in both directions, since a page can hold rotated lines. */

@@ -1,7 +1,7 @@
 import { MAX_IMAGE_PIXELS, MAX_SCANNED_PAGE_COUNT } from '@tolka/contract';
 import { ServiceError } from '../../ServiceError';
 import type { RunParser } from '../processes/ParserRunner';
-import { countCharacters, type PageLayout } from './parseLayout';
+import { countCharacters, joinWords, type PageLayout } from './parseLayout';
 import { listImages, type PdfImage } from './poppler';
 
 /** Scanner apps, fax services and archives stamp a line or two of text on a scan. */
@@ -17,12 +17,8 @@ function isScanned(page: PageLayout, images: readonly PdfImage[]): boolean {
   return imageArea > minCoverage * page.area;
 }
 
-function getLetters({ lines }: PageLayout): string {
-  return lines
-    .flat()
-    .map(word => word.text)
-    .join('')
-    .replace(/\P{L}/gu, '');
+function getLetters(page: PageLayout): string {
+  return joinWords(page).replace(/\P{L}/gu, '');
 }
 
 /**

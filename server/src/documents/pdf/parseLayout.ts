@@ -79,11 +79,15 @@ export function parseLayout(tsv: string): PageLayout[] {
   return pages.map(page => ({ ...page, lines: rotateUpright(page.lines) }));
 }
 
-/** Spaces are not counted. */
-export function countCharacters({ lines }: PageLayout): number {
-  let characterCount = 0;
+/** Returns the text of a page without its spaces. */
+export function joinWords({ lines }: PageLayout): string {
+  let text = '';
   for (const words of lines) {
-    for (const word of words) characterCount += word.text.length;
+    for (const word of words) text += word.text;
   }
-  return characterCount;
+  return text;
+}
+
+export function countCharacters(page: PageLayout): number {
+  return joinWords(page).length;
 }

@@ -6,7 +6,7 @@ import {
   isSameLine,
   isSeparatedBySpace,
 } from './Box';
-import type { PageLayout, Word } from './parseLayout';
+import { joinWords, type PageLayout, type Word } from './parseLayout';
 import { convertToLogicalOrder, isMostlyRightToLeft } from './textDirection';
 
 /** A line whose box is mirrored on a right-to-left page, so it starts at `left`. */
@@ -75,30 +75,28 @@ function createTextLine(fragments: Word[], isMirrored: boolean): TextLine[] {
  * and at a combining mark that is drawn back over earlier letters.
  */
 function mergeSplitLines(lines: readonly Word[][]): Word[][] {
-  const rows: (Box & { words: Word[] })[][] = [];
+  const rows: { box: Box; words: Word[] }[][] = [];
   for (const words of lines) {
-    const segment = { ...getEnclosingBox(words), words };
+    const segment = { box: getEnclosingBox(words), words };
     const row = rows.at(-1);
     const previousSegment = row?.at(-1);
     const continuesLine =
       previousSegment &&
-      (isSameLine(previousSegment, segment) ||
+      (isSameLine(previousSegment.box, segment.box) ||
         /^\p{M}/u.test(words[0]?.text ?? ''));
     if (continuesLine) row?.push(segment);
     else rows.push([segment]);
   }
   return rows.map(segments =>
     segments
-      .toSorted((first, second) => first.left - second.left)
-      .flatMap(segment => segment.words),
+      .toSorted((first, second) => first.box.left - second.box.left)
+      .reduce<Word[]>((words, segment) => words.concat(segment.words), []),
   );
 }
 
-export function listTextLines({ lines }: PageLayout): TextLine[] {
-  const isMirrored = isMostlyRightToLeft(
-    lines.flatMap(words => words.map(word => word.text)).join(''),
-  );
-  return mergeSplitLines(lines).flatMap(words =>
+export function listTextLines(page: PageLayout): TextLine[] {
+  const isMirrored = isMostlyRightToLeft(joinWords(page));
+  return mergeSplitLines(page.lines).flatMap(words =>
     createTextLine(words, isMirrored),
   );
 }
