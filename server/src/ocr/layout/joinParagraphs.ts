@@ -1,3 +1,8 @@
+import {
+  endsSentence,
+  startsListItem,
+  UNSPACED_SCRIPT,
+} from '../../text/lineBreaks';
 import { mergeBoxes } from '../geometry';
 import { endsWithPrice } from './prices';
 import {
@@ -15,18 +20,15 @@ const MAX_HEIGHT_RATIO = 1.5;
 const MIN_PROSE_WIDTH = 12;
 const MAX_SIGN_ROW_COUNT = 4;
 
+/** Unlike `endsSentence`, not a colon: that ends a heading above a list. */
 const SENTENCE_END = /\p{Sentence_Terminal}["'”’»)」]?$/u;
 const UNFINISHED_END =
   /(?:[,，、،&]|\p{Letter}-|\b(?:the|of|to|and|or|for|with))$/iu;
-const FINISHED_END = new RegExp(`${SENTENCE_END.source}|[:：]$`, 'u');
 /** Thai has no punctuation, but its sentences are long runs of letters. */
 const PROSE_MARK = /\p{Terminal_Punctuation}(?!\p{Nd})|\p{Script=Thai}{30}/u;
 /** One or two words with a capital, as in `Green salad`. */
 const LIST_ITEM = /^\p{Uppercase_Letter}\p{Lowercase_Letter}\S*(?: \S+)?$/u;
-const BULLET_START = /^(?:[•·▪*–-]\s|\p{Nd}{1,2}[.)]\s)/u;
 const LOWERCASE_START = /^\p{Lowercase_Letter}/u;
-const UNSPACED_CHARACTER =
-  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Thai}\p{scx=Lao}\p{scx=Khmer}\p{scx=Myanmar}，：；]/u;
 
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
 
@@ -112,11 +114,11 @@ function splitStack(rows: readonly TextBox[]): TextBox[][] {
   const isLowercaseList = rows.every(row => LOWERCASE_START.test(row.text));
 
   return groupConsecutive(rows, (previous, row, rowIndex) => {
-    if (BULLET_START.test(row.text)) return false;
+    if (startsListItem(row.text)) return false;
     if (isRunningText && fullRows.includes(previous)) return true;
-    if (endsWithPrice(previous.text) || FINISHED_END.test(previous.text))
+    if (endsWithPrice(previous.text) || endsSentence(previous.text))
       return false;
-    if (UNFINISHED_END.test(previous.text)) return true;
+    if (UNendsSentence(previous.text)) return true;
     if (LOWERCASE_START.test(row.text) && !isLowercaseList) return true;
     return startsWrappedSentence(rows.slice(rowIndex - 1), fullRows);
   });
@@ -129,8 +131,8 @@ function joinTexts(text: string, nextText: string): string {
     );
   }
   const isUnspaced =
-    UNSPACED_CHARACTER.test(text.slice(-1)) &&
-    UNSPACED_CHARACTER.test(nextText.charAt(0));
+    UNSPACED_SCRIPT.test(text.slice(-1)) &&
+    UNSPACED_SCRIPT.test(nextText.charAt(0));
   return isUnspaced ? text + nextText : `${text} ${nextText}`;
 }
 
