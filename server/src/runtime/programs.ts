@@ -16,6 +16,11 @@ export interface ProgramOptions {
   input?: Buffer | string;
   environment?: Record<string, string>;
   maxOutputBytes?: number;
+  /**
+   * Starts a new session. Linux's autogroup scheduling divides the CPU between
+   * sessions, so a long job otherwise takes its time from the server's share.
+   */
+  isDetached?: boolean;
 }
 
 export interface ProgramResult {
@@ -43,6 +48,7 @@ export function runProgram(
     signal.throwIfAborted();
     const child = spawn(program, programArguments, {
       env: createChildEnvironment(options.environment),
+      detached: options.isDetached,
       killSignal: 'SIGKILL',
       signal,
     });

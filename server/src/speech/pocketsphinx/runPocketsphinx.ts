@@ -38,7 +38,10 @@ async function decodeFiles(
     '-ctl': paths.control,
     '-hyp': paths.output,
   });
-  const { exitCode } = await runProgram(PROGRAM, options.flat(), { signal });
+  const { exitCode } = await runProgram(PROGRAM, options.flat(), {
+    signal,
+    isDetached: true,
+  });
   // The exit code is 0 even if the audio could not be read.
   const output = await readFile(paths.output, 'utf8');
   const words = HYPOTHESIS_PATTERN.exec(output)?.[1];
