@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { HistoryEntry } from '@/storage/historyEntry';
 import type { Settings } from '@/storage/SettingsRepository';
 import type { Page } from '@playwright/test';
@@ -8,25 +9,31 @@ export interface StoredData {
   schemaVersion?: number;
 }
 
+function createItem(key: string, value: unknown) {
+  return { key, json: JSON.stringify(value) };
+}
+
 /** Fills the app's storage before its first launch; a reload keeps any changes. */
 export async function seedStorage(
   page: Page,
   { settings = {}, history = [], schemaVersion = 1 }: StoredData,
 ): Promise<void> {
-  const values = Object.fromEntries([
-    ['schema:version', schemaVersion],
-    ...Object.entries(settings).map(([name, value]) => [
-      `settings:${name}`,
-      value,
-    ]),
-    ...history.map(entry => [`history:${entry.id}`, entry]),
-  ]);
-  await page.addInitScript(json => {
-    if (localStorage.length > 0) return;
-    for (const [key, value] of Object.entries(JSON.parse(json))) {
-      localStorage.setItem(key, JSON.stringify(value));
-    }
-  }, JSON.stringify(values));
+  const items = [
+    createItem('schema:version', schemaVersion),
+    ...Object.entries(settings).map(([name, value]) =>
+      createItem(`settings:${name}`, value),
+    ),
+    ...history.map(entry => createItem(`history:${entry.id}`, entry)),
+  ];
+  await page.addInitScript(
+    seed => {
+      // The script runs on every load, and sessionStorage outlives a reload.
+      if (sessionStorage.getItem('seedId') === seed.id) return;
+      sessionStorage.setItem('seedId', seed.id);
+      for (const { key, json } of seed.items) localStorage.setItem(key, json);
+    },
+    { id: randomUUID(), items },
+  );
 }
 
 /** Makes reads or writes of one collection, such as `history`, fail or hang. */
