@@ -1,8 +1,4 @@
-import {
-  AUTO_DETECT,
-  type OcrResponse,
-  REQUEST_TIMEOUT_MS,
-} from '@tolka/contract';
+import { AUTO_DETECT } from '@tolka/contract';
 import { BoundedQueue } from '../runtime/BoundedQueue';
 import { ServiceError } from '../ServiceError';
 import type { EngineStatus, OcrService } from '../services';
@@ -12,11 +8,8 @@ import {
   listMissingPackages,
   selectModels,
 } from './recognition/tesseractModels';
-import type { OcrJob } from './workerProtocol';
 
 const MAX_WAITING_COUNT = 6;
-/** A job that starts later might not finish in time, so it is refused as busy. */
-const MAX_WAIT_MS = REQUEST_TIMEOUT_MS / 2;
 
 function describeEngine(installedNames: readonly string[]): EngineStatus {
   const models = selectModels(AUTO_DETECT, installedNames);
@@ -56,21 +49,6 @@ export async function createOcrService(): Promise<OcrService> {
     return worker;
   }
 
-  function enqueueJob(job: OcrJob, signal: AbortSignal): Promise<OcrResponse> {
-    const waitController = new AbortController();
-    const waitTimer = setTimeout(() => {
-      const message = `OCR job waited longer than MAX_WAIT_MS (${MAX_WAIT_MS})`;
-      waitController.abort(new ServiceError('rate_limited', message));
-    }, MAX_WAIT_MS);
-    const runJob = (): Promise<OcrResponse> => {
-      clearTimeout(waitTimer);
-      return getWorker().runJob(job, signal);
-    };
-    return queue
-      .run(runJob, AbortSignal.any([signal, waitController.signal]))
-      .finally(() => clearTimeout(waitTimer));
-  }
-
   return {
     engineStatuses: [status],
     async recognizeText(file, language, signal) {
@@ -85,7 +63,8 @@ export async function createOcrService(): Promise<OcrService> {
         const message = `no Tesseract model is installed for ${language} or its script`;
         throw new ServiceError('unsupported_language', message, language);
       }
-      return enqueueJob({ file, language, models }, signal);
+      const job = { file, language, models };
+      return queue.run(() => getWorker().runJob(job, signal), signal);
     },
     async close() {
       isClosed = true;
