@@ -118,7 +118,7 @@ function splitStack(rows: readonly TextBox[]): TextBox[][] {
     if (isRunningText && fullRows.includes(previous)) return true;
     if (endsWithPrice(previous.text) || endsSentence(previous.text))
       return false;
-    if (UNendsSentence(previous.text)) return true;
+    if (UNFINISHED_END.test(previous.text)) return true;
     if (LOWERCASE_START.test(row.text) && !isLowercaseList) return true;
     return startsWrappedSentence(rows.slice(rowIndex - 1), fullRows);
   });
