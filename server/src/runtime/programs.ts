@@ -26,6 +26,7 @@ export interface ProgramOptions {
 export interface ProgramResult {
   /** Null if the program crashed or its output was truncated. */
   exitCode: number | null;
+  exitSignal: NodeJS.Signals | null;
   stdout: Buffer;
   /** May quote user content: never log it or put it in an error message. */
   stderr: string;
@@ -83,6 +84,7 @@ export function runProgram(
       }
       resolve({
         exitCode,
+        exitSignal,
         stdout: Buffer.concat(outputChunks),
         stderr,
         isTruncated: outputBytes > maxOutputBytes,

@@ -41,10 +41,16 @@ it('gives the file to the command on stdin', async () => {
   expect((await createParser()(['cat'])).stdout).toEqual(FILE);
 });
 
-it('refuses the file of a parser that hangs', async () => {
+it('refuses the file of a parser that loops', async () => {
+  await expect(
+    createParser({ cpuSeconds: 1 })(['sh', '-c', 'while :; do :; done']),
+  ).rejects.toMatchObject({ code: 'unreadable_file' });
+});
+
+it('does not blame the file for a parser that gets no CPU time', async () => {
   await expect(
     createParser({ timeoutMs: 100 })(HANGING_COMMAND),
-  ).rejects.toMatchObject({ code: 'unreadable_file' });
+  ).rejects.toMatchObject({ code: 'engine_failed' });
 });
 
 it('denies a parser more memory than the cap', async () => {

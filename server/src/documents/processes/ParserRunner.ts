@@ -5,6 +5,9 @@ import type { LaunchRequest } from './launcherProtocol';
 import { ProgramLauncher } from './ProgramLauncher';
 
 export interface ParserLimits {
+  /** A parser that passes this is at fault, so its file is unreadable. */
+  cpuSeconds: number;
+  /** A busy machine can pass this with any file, so the engine has failed. */
   timeoutMs: number;
   memoryMb: number;
   concurrency: number;
@@ -12,7 +15,8 @@ export interface ParserLimits {
 }
 
 const DEFAULT_LIMITS: ParserLimits = {
-  timeoutMs: 5_000,
+  cpuSeconds: 5,
+  timeoutMs: 12_000,
   memoryMb: 384,
   concurrency: 3,
   maxWaitingCount: 13,
@@ -20,10 +24,10 @@ const DEFAULT_LIMITS: ParserLimits = {
 
 /**
  * Node cannot set a child's resource limits. A core dump would hold the file,
- * and the limit on CPU seconds ends a parser that outlives a killed launcher.
+ * and the limit on CPU seconds also ends a parser whose launcher was killed.
  */
 const LIMITED_EXEC_SCRIPT =
-  'ulimit -c 0; ulimit -t 20; ulimit -d "$1"; shift; exec "$@"';
+  'ulimit -c 0; ulimit -S -t "$1"; ulimit -d "$2"; shift 2; exec "$@"';
 
 /** Runs a command (a program and its arguments) with one file on its stdin. */
 export type RunParser = (
@@ -43,7 +47,7 @@ export class ParserRunner {
     this.queue = new BoundedQueue({ name: 'document', ...this.limits });
   }
 
-  /** The function rejects with `unreadable_file` if its parser times out. */
+  /** The function rejects with `unreadable_file` if its parser loops. */
   bindFile(file: Buffer, signal: AbortSignal): RunParser {
     const memoryKb = String(this.limits.memoryMb * 1024);
     return (command, maxOutputBytes) => {
@@ -53,6 +57,7 @@ export class ParserRunner {
           '-c',
           LIMITED_EXEC_SCRIPT,
           'sh',
+          String(this.limits.cpuSeconds),
           memoryKb,
           ...command,
         ],
@@ -83,15 +88,20 @@ export class ParserRunner {
     request: LaunchRequest,
     requestSignal: AbortSignal,
   ): Promise<ProgramResult> {
-    const { timeoutMs } = this.limits;
+    const { cpuSeconds, timeoutMs } = this.limits;
     const controller = new AbortController();
     const timer = setTimeout(() => {
       const message = `parser did not finish within ${timeoutMs} ms`;
-      controller.abort(new ServiceError('unreadable_file', message));
+      controller.abort(new ServiceError('engine_failed', message));
     }, timeoutMs);
     try {
       const signal = AbortSignal.any([requestSignal, controller.signal]);
-      return await this.getLauncher().run(request, signal);
+      const result = await this.getLauncher().run(request, signal);
+      if (result.exitSignal === 'SIGXCPU') {
+        const message = `parser did not finish within ${cpuSeconds} s of CPU time`;
+        throw new ServiceError('unreadable_file', message);
+      }
+      return result;
     } finally {
       clearTimeout(timer);
     }
