@@ -10,7 +10,8 @@ export function useRetryToast(error: unknown, retry: () => void): void {
   const showRetryToast = useEffectEvent(() => {
     const action = { label: t('actions.retry'), onPress: retry };
     const reason = getFailureReason(error);
-    if (reason === 'timeout') showToast(t('errors.timeout'), action);
+    if (reason === 'timeout' || reason === 'request_timeout')
+      showToast(t('errors.timeout'), action);
     if (reason === 'rate_limited') showToast(t('errors.busy'), action);
   });
   useEffect(() => showRetryToast(), [error]);

@@ -24,6 +24,7 @@ export function getFailureReason(error: unknown): FailureReason {
 
 const TRANSIENT_REASONS: readonly FailureReason[] = [
   'timeout',
+  'request_timeout',
   'network',
   'invalidResponse',
   'rate_limited',
