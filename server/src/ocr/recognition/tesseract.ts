@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { isProgramInstalled, runProgram } from '../../runtime/programs';
 import { ServiceError } from '../../ServiceError';
@@ -10,6 +11,8 @@ import type { TesseractModel } from './tesseractModels';
 const LIST_TIMEOUT_MS = 10_000;
 /** About a second of work. */
 const MAX_SINGLE_PROCESS_WIDTH = 25_000;
+/** A model takes twice its memory while it loads, so the two loads must not overlap. */
+const SECOND_PROCESS_DELAY_MS = 300;
 const PAGE_MARGIN = 8;
 const TSV_COLUMN_COUNT = 12;
 const TSV_WORD_LEVEL = '5';
@@ -125,13 +128,15 @@ export async function readWithTesseract(
 ): Promise<Reading[]> {
   if (lines.length === 0) return [];
   const isDense = sumBy(lines, line => line.width) > MAX_SINGLE_PROCESS_WIDTH;
-  // The Latin model takes three times the memory of any other, so it runs alone.
-  if (!isDense || model.name === 'Latin') return runTesseract(lines, model);
+  if (!isDense) return runTesseract(lines, model);
   const middleIndex = Math.ceil(lines.length / 2);
-  const halves = [lines.slice(0, middleIndex), lines.slice(middleIndex)];
-  return (
-    await Promise.all(halves.map(half => runTesseract(half, model)))
-  ).flat();
+  const halves = await Promise.all([
+    runTesseract(lines.slice(0, middleIndex), model),
+    sleep(SECOND_PROCESS_DELAY_MS).then(() =>
+      runTesseract(lines.slice(middleIndex), model),
+    ),
+  ]);
+  return halves.flat();
 }
 
 /** Lists the names of the installed models; none if Tesseract is missing. */
