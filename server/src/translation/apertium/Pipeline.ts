@@ -6,6 +6,9 @@ import { Tagger } from './Tagger';
 
 /** The running processes of one Apertium mode, such as `eng-spa`. */
 export class Pipeline {
+  /** The number of sentences that it has been given. */
+  sentenceCount = 0;
+
   private readonly analysis: ProcessChain;
   private readonly tagger: Tagger;
   private readonly generation: ProcessChain;
@@ -21,6 +24,7 @@ export class Pipeline {
   }
 
   async translate(sentence: string): Promise<string> {
+    this.sentenceCount += 1;
     const readings = await this.analysis.process(encodeStream(sentence));
     const taggedWords = await this.tagger.process(removeRareReadings(readings));
     return decodeStream(await this.generation.process(taggedWords));

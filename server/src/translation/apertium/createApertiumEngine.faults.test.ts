@@ -139,6 +139,18 @@ describe('the processes', () => {
     expect(findStageIds('eng-spa.prob')).toHaveLength(1);
   });
 
+  it('are renewed after maxSentenceCount sentences', async () => {
+    const { translateLine } = startEngine({ maxSentenceCount: 1 });
+    await translateLine('The dog');
+    const [firstId] = findStageIds('eng-spa.automorf.bin');
+
+    expect(await translateLine('The house')).toBe('La casa');
+
+    await expect
+      .poll(() => findStageIds('eng-spa.automorf.bin'), POLL_OPTIONS)
+      .not.toContain(firstId);
+  });
+
   it('are gone after close', async () => {
     const { engine, translateLine } = startEngine();
     await translateLine('The dog');

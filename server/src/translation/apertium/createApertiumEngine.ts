@@ -26,6 +26,7 @@ export interface ApertiumOptions {
   maxWaitingCount?: number;
   idleTimeoutMs?: number;
   stallTimeoutMs?: number;
+  maxSentenceCount?: number;
 }
 
 function describeStatus(isInstalled: (mode: string) => boolean): EngineStatus {
@@ -64,6 +65,7 @@ export function createApertiumEngine({
   maxWaitingCount = 64,
   idleTimeoutMs = 10 * 60_000,
   stallTimeoutMs = 10_000,
+  maxSentenceCount = 100_000,
 }: ApertiumOptions = {}): TranslationEngine {
   const stagesByMode = readInstalledModes(modesDirectory);
   const isInstalled = (mode: string): boolean => stagesByMode.has(mode);
@@ -72,6 +74,7 @@ export function createApertiumEngine({
     residentModes: residentPairs.flatMap(listModes).filter(isInstalled),
     idleTimeoutMs,
     stallTimeoutMs,
+    maxSentenceCount,
   });
 
   // Separate queues keep a stuck pipeline from delaying the other languages.
