@@ -23,7 +23,7 @@ import {
   type PhotoLabel,
 } from './layOutLabels';
 
-const MAX_HEIGHT_FRACTION = 0.42;
+const MAX_HEIGHT_FRACTION = 0.44;
 /** A photo that is low enough has the switch below it instead of over it. */
 const SWITCH_ROW_HEIGHT = MIN_TARGET_SIZE + 2 * spacing.sm;
 
@@ -128,7 +128,7 @@ export function TranslatedPhoto({
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  backdrop: { opacity: 0.5 },
+  backdrop: { transform: [{ scale: 1.3 }] },
   overlaySwitch: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
   photo: { alignSelf: 'center', overflow: 'hidden' },
 });
