@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { durationsMs, spacing } from '@/theme';
+import { defineStyles, durationsMs, radii, spacing } from '@/theme';
 import { Banner } from './Banner';
 import type { Action } from './Button';
 
@@ -21,6 +20,7 @@ interface ToastProps {
 /** Floats at the bottom of its parent, and dismisses itself. */
 export function Toast({ content, onDismiss }: ToastProps): ReactElement {
   const { message, action } = content;
+  const styles = useStyles();
 
   useEffect(() => {
     const durationMs = content.action ? DURATION_WITH_ACTION_MS : DURATION_MS;
@@ -46,12 +46,16 @@ export function Toast({ content, onDismiss }: ToastProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(colors => ({
   toast: {
     position: 'absolute',
     start: spacing.lg,
     end: spacing.lg,
     bottom: spacing.md,
+    // Sets the toast off from a button of the same colour below it.
+    padding: 1,
+    borderRadius: radii.banner + 1,
+    backgroundColor: colors.background,
   },
   passThrough: { pointerEvents: 'none' },
-});
+}));
