@@ -23,7 +23,7 @@ import { spacing } from '@/theme';
 import { LanguageToolbar } from '../shared/LanguageToolbar';
 import { Screen } from '../shared/Screen';
 import { usePhotoSession } from './CameraLayout';
-import { CaptureControls } from './CaptureControls';
+import { ShutterControls } from './ShutterControls';
 import { usePhotoTask } from './usePhotoTask';
 
 export function CaptureScreen(): ReactElement {
@@ -96,7 +96,7 @@ export function CaptureScreen(): ReactElement {
           <AppText variant="label" color="textSecondary" isCentered>
             {t('camera.hint')}
           </AppText>
-          <CaptureControls
+          <ShutterControls
             canCapture={canPick && previewStatus === 'ready'}
             canPick={canPick}
             isTorchOn={isTorchOn}

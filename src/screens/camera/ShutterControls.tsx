@@ -8,7 +8,7 @@ import { defineStyles, radii, spacing } from '@/theme';
 
 const SIDE_BUTTON_SIZE = 56;
 
-interface CaptureControlsProps {
+interface ShutterControlsProps {
   canCapture: boolean;
   canPick: boolean;
   isTorchOn: boolean;
@@ -17,7 +17,7 @@ interface CaptureControlsProps {
   onToggleTorch(): void;
 }
 
-export function CaptureControls(props: CaptureControlsProps): ReactElement {
+export function ShutterControls(props: ShutterControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
