@@ -44,6 +44,8 @@ async function startBackend(): Promise<ChildProcess> {
   await buildServer();
   const backend = spawn(process.execPath, ['server/dist/main.js'], {
     cwd: ROOT_DIRECTORY,
+    // Keeps Ctrl-C from it: a second signal would skip its graceful shutdown.
+    detached: true,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
@@ -85,10 +87,14 @@ const children = [
 ];
 
 function stopChildren(): void {
-  for (const child of children) child.kill('SIGTERM');
+  for (const child of children) {
+    if (!child.killed) child.kill('SIGTERM');
+  }
 }
 
-process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, stopChildren);
+}
 const [exitCode] = await Promise.race(
   children.map(child => once(child, 'exit')),
 );
